@@ -1,0 +1,35 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { countDaysUntil, type Weekday, type WeekStart } from './weekdays';
+
+/** A calendar date as `YYYY-MM-DD`, with no time zone. String order is date order. */
+export type LocalDate = string;
+
+export interface LocalDateTime {
+  date: LocalDate;
+  /** Minutes from local midnight, 0 to 1439. */
+  minute: number;
+}
+
+export function toLocalDate(date: Date): LocalDate {
+  return formatISO(date, { representation: 'date' });
+}
+
+export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+export function getWeekday(date: LocalDate): Weekday {
+  return getISODay(parseISO(date)) as Weekday;
+}
+
+/** The first date on or after `date` that falls on `weekday`. */
+export function advanceToWeekday(date: LocalDate, weekday: Weekday): LocalDate {
+  return addLocalDays(date, countDaysUntil(getWeekday(date), weekday));
+}
+
+export function getWeekStartDate(date: LocalDate, weekStart: WeekStart): LocalDate {
+  return addLocalDays(date, -countDaysUntil(weekStart, getWeekday(date)));
+}
