@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Weeknest</string>
+    <string name="app_name" translatable="false">Weeknest</string>
 </resources>
