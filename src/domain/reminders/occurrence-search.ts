@@ -1,10 +1,11 @@
 import { isTimetableRunning } from '@/domain/run-dates';
 import type { Block, Timetable } from '@/domain/schemas';
 import { DAYS_PER_WEEK } from '@/domain/weekdays';
-import { memoizeByKey, type RelativeCalendar } from './relative-calendar';
+import { memoizeByKey } from './memoize';
+import type { RelativeCalendar } from './relative-calendar';
 
 /** Searches the blocks of one timetable. Every day is a day offset that falls on the block's weekday. */
-export interface OccurrenceSearch {
+interface OccurrenceSearch {
   /** True when the timetable runs on `day` and the block is not skipped. */
   isOccurring(block: Block, day: number): boolean;
   /** The first `maxCount` days on or after `fromDay` on which the block occurs, however far off. */

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { addLocalDays, type LocalDate, type LocalDateTime } from '@/domain/local-date';
 import { MINUTES_PER_DAY } from '@/domain/time';
+import { memoizeByKey } from './memoize';
 
 /**
  * Converts between local dates and integer offsets: a day offset counts days from today, and a minute offset counts
@@ -15,18 +16,6 @@ export interface RelativeCalendar {
 
 export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
   return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
-}
-
-export function memoizeByKey<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    let value = values.get(key);
-    if (value === undefined) {
-      value = computeValue(key);
-      values.set(key, value);
-    }
-    return value;
-  };
 }
 
 export function createRelativeCalendar(today: LocalDate): RelativeCalendar {

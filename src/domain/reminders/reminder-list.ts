@@ -1,6 +1,6 @@
 import { getById } from '@/domain/collections';
 import type { AppData, Block } from '@/domain/schemas';
-import { memoizeByKey } from './relative-calendar';
+import { memoizeByKey } from './memoize';
 import type { ReminderMessage } from './reminder-message';
 
 /** A block's class reminder or its pickup reminder, independent of any date. */

@@ -9,7 +9,7 @@ import { listTriggerCandidates, type TriggerCandidate } from './trigger-candidat
 /** iOS keeps at most 64 pending notifications. */
 const MAX_NOTIFICATION_COUNT = 60;
 
-export interface PlannedNotification {
+interface PlannedNotification {
   reminderId: string;
   trigger: ReminderTrigger;
   message: ReminderMessage;

@@ -3,10 +3,12 @@ import { getWeekday, type LocalDateTime } from '@/domain/local-date';
 import type { AppData } from '@/domain/schemas';
 import { MINUTES_PER_DAY } from '@/domain/time';
 import { countDaysUntil, DAYS_PER_WEEK } from '@/domain/weekdays';
+import { memoizeByKey } from './memoize';
 import { createOccurrenceSearch } from './occurrence-search';
-import { memoizeByKey, type RelativeCalendar } from './relative-calendar';
+import type { RelativeCalendar } from './relative-calendar';
 import { listReminders, type Reminder } from './reminder-list';
 
+/** Any sync in the week before one of these occurrences replaces them with a weekly trigger, so a few are enough. */
 const MAX_ONE_TIME_TRIGGERS_PER_REMINDER = 4;
 
 export interface TriggerCandidate {
@@ -39,6 +41,7 @@ export function listTriggerCandidates(
   const currentWeekday = getWeekday(now.date);
   const getSearch = memoizeByKey((id: string) => createOccurrenceSearch(getById(appData.timetables, id), calendar));
 
+  /** Day offset of the occurrence that a weekly trigger would fire for next. */
   function getNextWeeklyDay(reminder: Reminder): number {
     let day = countDaysUntil(currentWeekday, reminder.block.weekday);
     while (getFiringOffset(reminder, day) <= now.minute) day += DAYS_PER_WEEK;

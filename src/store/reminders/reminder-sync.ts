@@ -40,7 +40,7 @@ function createRequests(
   });
 }
 
-/** Resolves to those of `requests` that were scheduled. One failure does not stop the others. */
+/** Resolves to those of `requests` that were scheduled. Rejects only when the channel cannot be created. */
 async function scheduleRequests(services: SyncServices, requests: NotificationRequest[]): Promise<FulfilledRequest[]> {
   if (requests.length === 0) return [];
   await services.notifier.createChannel(services.getChannelName());
@@ -59,7 +59,7 @@ function groupIdsByBlockId(fulfilledRequests: FulfilledRequest[]): Map<string, s
   return idsByBlockId;
 }
 
-/** Makes the pending notifications equal to the plan. Calls must not overlap. Rejects when listing or canceling fails. */
+/** Applies the plan to the pending notifications. Calls must not overlap. Rejects when listing or canceling fails. */
 export async function syncReminders(services: SyncServices, input: SyncInput): Promise<SyncResult> {
   const { notifier, deviceLocale } = services;
   const scheduled = await notifier.listScheduled();
@@ -77,7 +77,7 @@ export async function syncReminders(services: SyncServices, input: SyncInput): P
   await Promise.all(scheduled.filter(({ id }) => !keptIds.has(id)).map(({ id }) => notifier.cancel(id)));
   // Displayed notifications contain children's names, so they must not outlast "Delete all data".
   if (input.appData.children.length === 0) await notifier.removeAllDisplayed();
-  const newRequests = await scheduleRequests(services, missingRequests);
+  const newRequests = await scheduleRequests(services, missingRequests).catch(() => []);
 
   return {
     plan,
