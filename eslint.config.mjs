@@ -32,7 +32,7 @@ export default defineConfig([
   globalIgnores(['android', 'ios', 'build', 'coverage', 'screenshots', 'test-results']),
   js.configs.recommended,
   { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
-  { files: ['*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['*.{js,mjs}'], languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } } },
   { files: ['{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['{src,dev,scripts}/**/*.{ts,tsx}'],

@@ -2,7 +2,7 @@ import type { Block, Timetable } from './schemas';
 import { isRangeOnStep, type TimeRange } from './time';
 import { ValidationError } from './validation-error';
 
-export function getDayRange(timetable: Timetable): TimeRange {
+export function getDayRange(timetable: Pick<Timetable, 'dayStartMin' | 'dayEndMin'>): TimeRange {
   return { startMin: timetable.dayStartMin, endMin: timetable.dayEndMin };
 }
 
@@ -20,4 +20,8 @@ export function assertBlockFitsTimetable(block: Block, timetable: Timetable): vo
   if (!isWithinDayRange(block, timetable)) {
     throw new ValidationError({ code: 'OUT_OF_RANGE', params: { startMin: block.startMin, endMin: block.endMin } });
   }
+}
+
+export function hasReminder(block: Pick<Block, 'reminderLeadMin' | 'pickupLeadMin'>): boolean {
+  return block.reminderLeadMin !== null || block.pickupLeadMin !== null;
 }

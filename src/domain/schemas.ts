@@ -11,7 +11,7 @@ export const LEAD_OPTIONS_MIN = [5, 10, 15, 30, 60] as const;
 export type LeadMin = (typeof LEAD_OPTIONS_MIN)[number];
 
 const idSchema = z.string().min(1);
-const timestampSchema = z.iso.datetime({ offset: true });
+export const timestampSchema = z.iso.datetime({ offset: true });
 const localDateSchema = z.iso.date();
 const weekdaySchema = z.literal(WEEKDAYS);
 const minuteSchema = z.int().min(0).max(MINUTES_PER_DAY);

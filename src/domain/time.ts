@@ -57,3 +57,19 @@ export function format24HourTime(minute: number): string {
   const minuteText = String(minute % MINUTES_PER_HOUR).padStart(2, '0');
   return `${hourText}:${minuteText}`;
 }
+
+export function floorToHour(minute: number): number {
+  return Math.floor(minute / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
+}
+
+/** The multiples of `stepMin` from `startMin` up to, but not including, `endMin`. */
+export function listSteps({ startMin, endMin }: TimeRange, stepMin: number): number[] {
+  const firstMin = Math.ceil(startMin / stepMin) * stepMin;
+  return Array.from({ length: Math.ceil((endMin - firstMin) / stepMin) }, (_, index) => firstMin + index * stepMin);
+}
+
+/** Keeps the duration as far as the day allows. A reversed range keeps its end, so that a new start can repair it. */
+export function moveRangeStart(range: TimeRange, startMin: number): TimeRange {
+  const durationMin = getDuration(range);
+  return { startMin, endMin: durationMin > 0 ? Math.min(startMin + durationMin, MINUTES_PER_DAY) : range.endMin };
+}

@@ -2,7 +2,9 @@ import isDeepEqual from 'fast-deep-equal';
 import { isWithinDayRange } from './block-rules';
 import { findById, getById, upsertById } from './collections';
 import { parseRecord } from './field-schemas';
+import { MAX_TIMETABLE_NAME_LENGTH } from './limits';
 import { timetableSchema, type AppData, type Block, type Timetable } from './schemas';
+import { countCodePoints, truncateText } from './text';
 import { isRangeOnStep, MINUTES_PER_HOUR } from './time';
 import { findTimetableConflicts, resolveConflict, type TimetableConflict } from './timetable-conflicts';
 import type { UpdateContext } from './update-context';
@@ -95,16 +97,20 @@ export function saveTimetable(
 
 export interface DuplicateInput {
   sourceId: string;
-  name: string;
+  /** Appended to the source's name, which is shortened to make room for it. */
+  nameSuffix: string;
 }
 
 /** The copy starts inactive, so that it does not double every class on Today. */
 export function duplicateTimetable(
   appData: AppData,
-  { sourceId, name }: DuplicateInput,
+  { sourceId, nameSuffix }: DuplicateInput,
   context: UpdateContext,
 ): AppData {
-  const copy = { ...getById(appData.timetables, sourceId), id: context.createId(), name, isActive: false };
+  const source = getById(appData.timetables, sourceId);
+  const name =
+    truncateText(source.name, MAX_TIMETABLE_NAME_LENGTH - countCodePoints(nameSuffix)).trimEnd() + nameSuffix;
+  const copy = { ...source, id: context.createId(), name, isActive: false };
   const copiedBlocks = appData.blocks
     .filter((block) => block.timetableId === sourceId)
     .map((block) => ({ ...block, id: context.createId(), timetableId: copy.id, notificationIds: [] }));

@@ -19,6 +19,9 @@ export type ValidationCode =
   | 'CONFIRMATION_REQUIRED'
   | 'BLOCK_LIMIT'
   | 'STORAGE_LIMIT'
+  | 'BACKUP_LIMIT'
+  | 'NOT_A_BACKUP'
+  | 'INVALID_JSON'
   | 'NEWER_VERSION';
 
 export interface ValidationIssue {

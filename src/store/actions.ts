@@ -1,3 +1,4 @@
+import { restoreBackup, type Backup } from '@/domain/backup';
 import { saveBlockForm, type BlockFormValues, type SaveBlockFormOptions } from '@/domain/block-form';
 import {
   deleteBlock,
@@ -8,7 +9,7 @@ import {
   type SkipInput,
 } from '@/domain/blocks';
 import { deleteChild, saveChild, type ChildInput } from '@/domain/children';
-import type { Settings } from '@/domain/schemas';
+import type { AppData, Settings } from '@/domain/schemas';
 import { updateSettings } from '@/domain/settings';
 import { deleteSubject, saveSubject, type SubjectInput } from '@/domain/subjects';
 import type { TimeRange } from '@/domain/time';
@@ -23,7 +24,7 @@ import {
   type TimetableReview,
 } from '@/domain/timetables';
 import type { DeviceLocale } from '@/services/device-services';
-import { createUpdateContext, type AppStore } from './app-store';
+import { createFirstLaunchData, createUpdateContext, type AppStore } from './app-store';
 
 /** A promise rejects with a `ValidationError` or with the storage error, and then nothing has changed. */
 export interface Actions {
@@ -41,9 +42,16 @@ export interface Actions {
   setBlocksSkipped(input: SkipInput): Promise<void>;
   deleteBlock(blockId: string): Promise<void>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
+  restoreBackup(backup: Backup): Promise<void>;
+  deleteAllData(): Promise<void>;
 }
 
 export function createActions({ commitUpdate, getState }: AppStore, deviceLocale: DeviceLocale): Actions {
+  /** The system remembers the permission request, so the reset keeps it too. */
+  function resetAppData({ settings: { notificationPermissionRequested } }: AppData): AppData {
+    return updateSettings(createFirstLaunchData(deviceLocale), { notificationPermissionRequested });
+  }
+
   return {
     saveChild: (input) => commitUpdate((data, context) => saveChild(data, input, context)),
     deleteChild: (childId) => commitUpdate((data) => deleteChild(data, childId)),
@@ -59,5 +67,7 @@ export function createActions({ commitUpdate, getState }: AppStore, deviceLocale
     setBlocksSkipped: (input) => commitUpdate((data) => setBlocksSkipped(data, input)),
     deleteBlock: (blockId) => commitUpdate((data) => deleteBlock(data, blockId)),
     updateSettings: (changes) => commitUpdate((data) => updateSettings(data, changes)),
+    restoreBackup: (backup) => commitUpdate((data) => restoreBackup(data, backup), { isReplacement: true }),
+    deleteAllData: () => commitUpdate(resetAppData, { isReplacement: true }),
   };
 }

@@ -43,3 +43,11 @@ export async function writeAppData(
   }
   await storage.setMany(entries);
 }
+
+/** The stored strings as one JSON document. Keys are read one by one, so that an unreadable key hides no other. */
+export async function readRawData(storage: KeyValueStorage): Promise<string> {
+  const results = await Promise.allSettled(STORAGE_KEYS.map((key) => storage.getMany([key])));
+  const entries = results.flatMap((result) => (result.status === 'fulfilled' ? Object.entries(result.value) : []));
+  if (entries.length === 0) throw new Error(`No readable key among: ${STORAGE_KEYS.join(', ')}`);
+  return JSON.stringify(Object.fromEntries(entries), null, 1);
+}

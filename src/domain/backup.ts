@@ -1,0 +1,63 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import * as z from 'zod';
+import { parseAppData } from './app-data';
+import { parseRecord } from './field-schemas';
+import { MAX_BACKUP_FILE_BYTES, MAX_BLOCK_COUNT } from './limits';
+import { SCHEMA_VERSION, timestampSchema, type AppData, type Block } from './schemas';
+import { ValidationError } from './validation-error';
+
+const APP_ID = 'weeknest';
+/** Strings that identify a backup whose JSON no longer parses, whatever its key order. */
+const BACKUP_MARKER_PATTERN = /"(weeknest|exportedAt|timetableId|colorKey)"/;
+
+const appIdSchema = z.object({ app: z.literal(APP_ID) });
+const exportedAtSchema = z.object({ exportedAt: timestampSchema });
+
+export interface Backup {
+  appData: AppData;
+  exportedAt: string;
+}
+
+function clearNotificationIds(blocks: Block[]): Block[] {
+  return blocks.map((block) => ({ ...block, notificationIds: [] }));
+}
+
+export function serializeBackup({ appData, exportedAt }: Backup): string {
+  const blocks = clearNotificationIds(appData.blocks);
+  return JSON.stringify({ app: APP_ID, schemaVersion: SCHEMA_VERSION, exportedAt, ...appData, blocks }, null, 1);
+}
+
+/** Call it before the file is read. */
+export function assertBackupSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_BACKUP_FILE_BYTES) throw new ValidationError({ code: 'BACKUP_LIMIT', params: { sizeBytes } });
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ValidationError({ code: BACKUP_MARKER_PATTERN.test(text) ? 'INVALID_JSON' : 'NOT_A_BACKUP' });
+  }
+}
+
+/** Throws a `ValidationError` for any content that is not a whole, valid backup. */
+export function parseBackup(bytes: Uint8Array): Backup {
+  // The WHATWG "decode" algorithm: a byte order mark selects the encoding and is removed.
+  const content = parseJson(legacyHookDecode(bytes, 'utf-8'));
+  if (!appIdSchema.safeParse(content).success) throw new ValidationError({ code: 'NOT_A_BACKUP' });
+  const appData = parseAppData(content);
+  if (appData.blocks.length > MAX_BLOCK_COUNT) {
+    throw new ValidationError({ code: 'BLOCK_LIMIT', params: { maxCount: MAX_BLOCK_COUNT } });
+  }
+  return { appData, exportedAt: parseRecord(exportedAtSchema, content).exportedAt };
+}
+
+/** Replaces every record. Notification ids, permission state and the master switch belong to this phone. */
+export function restoreBackup({ settings }: AppData, { appData, exportedAt }: Backup): AppData {
+  const { remindersEnabled, notificationPermissionRequested } = settings;
+  return {
+    ...appData,
+    blocks: clearNotificationIds(appData.blocks),
+    settings: { ...appData.settings, remindersEnabled, notificationPermissionRequested, lastBackupAt: exportedAt },
+  };
+}
