@@ -1,0 +1,23 @@
+export const children = {
+  title: 'Children',
+  add: 'Add child',
+  edit: 'Edit child',
+  emptyTitle: 'No children yet',
+  emptyMessage: 'Add each child once, then use them in any timetable.',
+  duplicateTitle: 'You already have a child called {{name}}',
+  duplicateMessage: 'Only their colors will tell them apart.',
+  saveAnyway: 'Save anyway',
+  deleteMessage_one: 'Their {{count}} class in {{timetableNames}} will be deleted too.',
+  deleteMessage_other: 'Their {{count}} classes in {{timetableNames}} will be deleted too.',
+} as const;
+
+export const subjects = {
+  title: 'Subjects',
+  add: 'Add subject',
+  edit: 'Edit subject',
+  namePlaceholder: 'Math, Piano, Swimming…',
+  emptyTitle: 'No subjects yet',
+  emptyMessage: 'Add them here, or as you fill in a timetable.',
+  deleteMessage_one: 'Its {{count}} class in {{timetableNames}} will be deleted too.',
+  deleteMessage_other: 'Its {{count}} classes in {{timetableNames}} will be deleted too.',
+} as const;

@@ -1,0 +1,32 @@
+export const today = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  backToToday: 'Back to today',
+  seeTomorrow: 'See tomorrow',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  now: 'Now',
+  finished: 'Finished',
+  skipped: 'Skipped',
+  reminderOn: 'Reminder on',
+  timeLeft: '{{duration}} left',
+  startsIn: 'in {{duration}}',
+  picksUp: '{{name}} picks up',
+  childFinishes: '{{name}} finishes {{time}}',
+  rowMenu: 'Skip or restore',
+  emptyToday: 'Nothing scheduled today',
+  emptyOtherDay: 'Nothing scheduled',
+  openTimetables: 'Go to Timetables',
+  dayOffDetail: 'No classes from {{timetableName}}',
+  welcomeTitle: 'Welcome to Weeknest',
+  welcomeMessage: 'School, academies and lessons in one week. Add a child to begin.',
+  welcomePrivacy: 'No account. Everything stays on this phone.',
+} as const;
+
+export const skip = {
+  skipOne: 'Skip on {{date}}',
+  skipAll: "Skip all of {{name}}'s classes on {{date}}",
+  restoreOne: 'Restore on {{date}}',
+  restoreAll: "Restore all of {{name}}'s classes on {{date}}",
+} as const;

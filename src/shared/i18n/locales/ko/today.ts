@@ -1,0 +1,32 @@
+export const today = {
+  today: '오늘',
+  tomorrow: '내일',
+  yesterday: '어제',
+  backToToday: '오늘로 돌아가기',
+  seeTomorrow: '내일 일정 보기',
+  previousWeek: '이전 주',
+  nextWeek: '다음 주',
+  now: '지금',
+  finished: '끝남',
+  skipped: '쉬어요',
+  reminderOn: '알림 켜짐',
+  timeLeft: '{{duration}} 남음',
+  startsIn: '{{duration}} 후',
+  picksUp: '{{name}} 픽업',
+  childFinishes: '{{name}} {{time}}에 끝나요',
+  rowMenu: '쉬기 또는 쉬기 취소',
+  emptyToday: '오늘은 일정이 없어요',
+  emptyOtherDay: '일정이 없어요',
+  openTimetables: '시간표 보기',
+  dayOffDetail: '{{timetableName}} 수업이 없어요',
+  welcomeTitle: 'Weeknest에 오신 걸 환영해요',
+  welcomeMessage: '학교, 학원, 레슨까지 한 주를 한눈에. 아이를 추가하고 시작해 보세요.',
+  welcomePrivacy: '가입 없이, 이 휴대폰에만 저장돼요.',
+} as const;
+
+export const skip = {
+  skipOne: '{{date}} 이 수업 쉬기',
+  skipAll: '{{date}} {{name}} 수업 모두 쉬기',
+  restoreOne: '{{date}} 쉬기 취소',
+  restoreAll: '{{date}} {{name}} 수업 모두 쉬기 취소',
+} as const;
