@@ -1,0 +1,140 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { BlockDetails } from '@/domain/block-details';
+import { hasReminder } from '@/domain/block-rules';
+import type { OccurrenceStatus } from '@/domain/occurrences';
+import { useFormatters } from '@/shared/i18n/FormattersProvider';
+import { joinParts } from '@/shared/i18n/join-parts';
+import { MIN_TOUCH_SIZE, RADII } from '@/shared/theme/metrics';
+import { useTheme } from '@/shared/theme/theme-context';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+import { useAppData, useReminderStatus } from '@/store/store-context';
+import { CompactContent, FullContent } from './OccurrenceContent';
+
+const TIME_COLUMN_WIDTHS = { twentyFourHour: 56, twelveHour: 78 };
+
+export function useTimeColumnWidth(): number {
+  const { use24h } = useFormatters();
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FIXED_LAYOUT_FONT_SCALE);
+  return fontScale * (use24h ? TIME_COLUMN_WIDTHS.twentyFourHour : TIME_COLUMN_WIDTHS.twelveHour);
+}
+
+function useStatusText(status: OccurrenceStatus): string | undefined {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  switch (status.type) {
+    case 'running':
+      return t('today.timeLeft', { duration: formatDuration(status.remainingMin) });
+    case 'next':
+      return t('today.startsIn', { duration: formatDuration(status.waitMin) });
+    case 'scheduled':
+      return undefined;
+    default:
+      return t(`today.${status.type}`);
+  }
+}
+
+interface OccurrenceRowProps extends BlockDetails {
+  status: OccurrenceStatus;
+  isHighlighted: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
+  onPress: (blockId: string) => void;
+  onLongPress: (blockId: string) => void;
+}
+
+export function OccurrenceRow({
+  block,
+  child,
+  subject,
+  status,
+  isHighlighted,
+  onLayout,
+  onPress,
+  onLongPress,
+}: OccurrenceRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime, formatSpokenRange } = useFormatters();
+  const { colors, childColors, subjectFills } = useTheme();
+  const remindersEnabled = useAppData((appData) => appData.settings.remindersEnabled);
+  const isPermissionDenied = useReminderStatus((reminderStatus) => reminderStatus.isPermissionDenied);
+  const timeColumnWidth = useTimeColumnWidth();
+  const statusText = useStatusText(status);
+
+  const hasBell = remindersEnabled && !isPermissionDenied && hasReminder(block);
+  const isRunning = status.type === 'running';
+  const isCompact = status.type === 'finished' || status.type === 'skipped';
+  const Content = isCompact ? CompactContent : FullContent;
+  const startColor = isRunning ? 'accentText' : 'text';
+  const accessibleLabel = joinParts(
+    [
+      subject.name,
+      child.name,
+      formatSpokenRange(block),
+      block.location,
+      isRunning && t('today.now'),
+      statusText,
+      block.pickupPerson !== null && t('today.picksUp', { name: block.pickupPerson }),
+      block.note,
+      hasBell && t('today.reminderOn'),
+    ],
+    ', ',
+  );
+
+  return (
+    <Touchable
+      testID={`today-row-${block.id}`}
+      aria-label={accessibleLabel}
+      accessibilityState={{ selected: isHighlighted }}
+      accessibilityActions={[{ name: 'openMenu', label: t('today.rowMenu') }]}
+      onAccessibilityAction={() => onLongPress(block.id)}
+      onLayout={onLayout}
+      onPress={() => onPress(block.id)}
+      onLongPress={() => onLongPress(block.id)}
+      style={styles.row}
+    >
+      <View style={[isCompact ? styles.compactTimes : styles.times, { width: timeColumnWidth }]}>
+        <Text
+          variant={isCompact ? 'label' : 'chip'}
+          color={isCompact ? 'textSecondary' : startColor}
+          maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+        >
+          {formatTime(block.startMin)}
+        </Text>
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+          {formatTime(block.endMin)}
+        </Text>
+      </View>
+      <View
+        style={[
+          styles.card,
+          { backgroundColor: status.type === 'skipped' ? colors.cardSurface : subjectFills[subject.colorKey] },
+        ]}
+      >
+        <View style={[styles.stripe, { backgroundColor: childColors[child.colorKey] }]} />
+        <Content
+          block={block}
+          child={child}
+          subject={subject}
+          status={status}
+          statusText={statusText}
+          hasBell={hasBell}
+        />
+      </View>
+      {isHighlighted && (
+        <View style={[styles.highlight, { borderColor: colors.accentText, marginLeft: timeColumnWidth }]} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginBottom: -4 },
+  times: { paddingTop: 12 },
+  compactTimes: { justifyContent: 'center' },
+  card: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', borderRadius: RADII.field, overflow: 'hidden' },
+  stripe: { width: 5 },
+  highlight: { position: 'absolute', inset: -4, borderWidth: 2, borderRadius: RADII.card },
+});
