@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getById } from '@/domain/collections';
+import { useErrorToast } from '@/shared/hooks/use-error-toast';
+import { useExclusiveTask } from '@/shared/hooks/use-exclusive-task';
+import type { RootScreenProps } from '@/shared/navigation';
+import { BottomSheet } from '@/shared/ui/BottomSheet';
+import { RowGroup } from '@/shared/ui/Card';
+import { useDialog } from '@/shared/ui/DialogProvider';
+import { ListRow } from '@/shared/ui/ListRow';
+import { useToast } from '@/shared/ui/ToastProvider';
+import { useBottomSheet } from '@/shared/ui/use-bottom-sheet';
+import { useActions, useInitialAppData, useTimetableBlocks } from '@/store/store-context';
+
+export function TimetableMenuSheet({ navigation, route }: RootScreenProps<'TimetableMenu'>): ReactNode {
+  const { timetableId } = route.params;
+  const { t } = useTranslation();
+  const actions = useActions();
+  const { showToast } = useToast();
+  const showDialog = useDialog();
+  const showErrorToast = useErrorToast();
+  const runExclusiveTask = useExclusiveTask();
+  const sheet = useBottomSheet();
+  const { name } = getById(useInitialAppData().timetables, timetableId);
+  const blockCount = useTimetableBlocks(timetableId).length;
+
+  function openRoute(routeName: 'RenameTimetable' | 'TimetableSettings' | 'Export'): void {
+    sheet.closeSheet(() => navigation.replace(routeName, { timetableId }));
+  }
+
+  async function duplicateTimetable(): Promise<void> {
+    await actions.duplicateTimetable({ sourceId: timetableId, nameSuffix: t('timetables.copySuffix') });
+    showToast({ text: t('timetables.duplicated') });
+    sheet.closeSheet();
+  }
+
+  async function deleteTimetable(): Promise<void> {
+    const isConfirmed = await showDialog({
+      title: t('common.deleteTitle', { name }),
+      message: blockCount > 0 ? t('timetables.deleteMessage', { count: blockCount }) : t('common.deleteUnusedMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await actions.deleteTimetable(timetableId);
+    sheet.closeSheet();
+  }
+
+  return (
+    <BottomSheet controller={sheet} title={name}>
+      <RowGroup>
+        <ListRow
+          icon="edit"
+          label={t('timetables.rename')}
+          trailing={null}
+          onPress={() => openRoute('RenameTimetable')}
+        />
+        <ListRow
+          icon="copy"
+          label={t('timetables.duplicate')}
+          trailing={null}
+          onPress={() => runExclusiveTask(duplicateTimetable).catch(showErrorToast)}
+        />
+        <ListRow icon="share" label={t('common.export')} trailing={null} onPress={() => openRoute('Export')} />
+        <ListRow
+          icon="tune"
+          label={t('timetableSettings.title')}
+          trailing={null}
+          onPress={() => openRoute('TimetableSettings')}
+        />
+        <ListRow
+          icon="delete"
+          label={t('common.delete')}
+          trailing={null}
+          isDestructive
+          onPress={() => runExclusiveTask(deleteTimetable).catch(showErrorToast)}
+        />
+      </RowGroup>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { getBlockDetails } from '@/domain/block-details';
+import type { Block } from '@/domain/schemas';
+import { compareByStart } from '@/domain/time';
+import type { TimetableConflict } from '@/domain/timetable-conflicts';
+import type { TimetableReview } from '@/domain/timetables';
+import { useToday } from '@/shared/hooks/ClockProvider';
+import { useFormatters } from '@/shared/i18n/FormattersProvider';
+import { joinParts } from '@/shared/i18n/join-parts';
+import type { DialogOptions } from '@/shared/ui/Dialog';
+import { useDialog } from '@/shared/ui/DialogProvider';
+import { useInitialAppData } from '@/store/store-context';
+
+/** Returns a function that shows each consequence of a timetable save, and resolves to whether all were accepted. */
+export function useReviewConfirmation(): (review: TimetableReview) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { formatDateRange, formatShortDate, formatDayAndTime } = useFormatters();
+  const today = useToday();
+  const appData = useInitialAppData();
+  const showDialog = useDialog();
+
+  function describeBlocks(blocks: Block[]): string[] {
+    return [...blocks]
+      .sort((first, second) => first.weekday - second.weekday || compareByStart(first, second))
+      .map((block) => getBlockDetails(appData, block))
+      .map(({ block, child, subject }) =>
+        joinParts([formatDayAndTime(block, 'abbreviated'), subject.name, child.name], ' · '),
+      );
+  }
+
+  function createOffStepDialog(blocks: Block[]): DialogOptions {
+    return {
+      title: t('timetableSettings.offStepTitle'),
+      message: t('timetableSettings.offStepMessage', { count: blocks.length }),
+      items: describeBlocks(blocks),
+      cancelLabel: t('common.ok'),
+    };
+  }
+
+  function createOutOfRangeDialog(blocks: Block[]): DialogOptions {
+    return {
+      title: t('timetableSettings.outOfRangeTitle', { count: blocks.length }),
+      message: t('timetableSettings.outOfRangeMessage', { count: blocks.length }),
+      items: describeBlocks(blocks),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    };
+  }
+
+  function describeResolution({ otherTimetable: { name }, resolution }: TimetableConflict): string {
+    switch (resolution.type) {
+      case 'excludeDates':
+        return t('timetableSettings.excludeDatesMessage', { name, dates: formatDateRange(resolution.range, today) });
+      case 'setEndDate':
+        return t('timetableSettings.setEndDateMessage', { name, date: formatShortDate(resolution.endDate, today) });
+      case 'deactivate':
+        return t('timetableSettings.deactivateMessage', { name });
+    }
+  }
+
+  function createConflictDialog(conflict: TimetableConflict): DialogOptions {
+    return {
+      title: t('timetableSettings.conflictTitle', { name: conflict.otherTimetable.name }),
+      message: describeResolution(conflict),
+      confirmLabel: t(`timetableSettings.${conflict.resolution.type}`),
+    };
+  }
+
+  return async ({ offStepBlocks, outOfRangeBlocks, conflicts }) => {
+    if (offStepBlocks.length > 0) return showDialog(createOffStepDialog(offStepBlocks));
+    if (outOfRangeBlocks.length > 0 && !(await showDialog(createOutOfRangeDialog(outOfRangeBlocks)))) return false;
+    for (const conflict of conflicts) {
+      if (!(await showDialog(createConflictDialog(conflict)))) return false;
+    }
+    return true;
+  };
+}
