@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BlockFormValues } from '@/domain/block-form';
+import { SkipRows } from '@/shared/components/SkipRows';
+import type { RootScreenProps } from '@/shared/navigation';
+import { BottomSheet } from '@/shared/ui/BottomSheet';
+import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
+import { useInitialAppData, useStores } from '@/store/store-context';
+import { addSuggestedLocation } from './block-form-values';
+import { ChildField } from './ChildField';
+import { DetailFields } from './DetailFields';
+import { ScheduleFields } from './ScheduleFields';
+import { SubjectField } from './SubjectField';
+import { useBlockEditor } from './use-block-editor';
+
+export function BlockEditorSheet(screenProps: RootScreenProps<'BlockEditor'>): ReactNode {
+  const { params } = screenProps.route;
+  const { t } = useTranslation();
+  const { appStore } = useStores();
+  const initialData = useInitialAppData();
+  const { form, sheet, saveAndClose, saveAndAddNext, saveAndSkip, deleteBlock } = useBlockEditor(screenProps);
+  const isNew = 'draft' in params;
+
+  function changeSelection(changes: Partial<BlockFormValues>): void {
+    form.updateValues(addSuggestedLocation(appStore.getState().appData.blocks, form.values, changes));
+  }
+
+  return (
+    <BottomSheet
+      controller={sheet}
+      title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
+      contentKey={form.values.id}
+      onSave={saveAndClose}
+      error={form.formError}
+      footer={
+        isNew ? (
+          <Button variant="secondary" label={t('editor.saveAndAddNext')} onPress={saveAndAddNext} />
+        ) : (
+          <Button variant="dangerSecondary" icon="delete" label={t('common.delete')} onPress={deleteBlock} />
+        )
+      }
+    >
+      {!isNew && params.date !== undefined && (
+        <Card surface="fieldSurface">
+          <SkipRows appData={initialData} blockId={params.blockId} date={params.date} onSelect={saveAndSkip} />
+        </Card>
+      )}
+      <SubjectField form={form} onSelect={changeSelection} />
+      <ChildField form={form} onSelect={changeSelection} />
+      <ScheduleFields form={form} allowsMultipleDays={isNew} />
+      <DetailFields form={form} />
+    </BottomSheet>
+  );
+}
