@@ -1,0 +1,32 @@
+import { AccessibilityInfo } from 'react-native';
+import { LONG_PRESS_DURATION_MS } from '@/features/grid/DragSurfaces';
+
+/** On a phone, an active gesture stops the scroll view. A browser needs `preventDefault` for the same result. */
+function preventScrollAfterLongPress(): void {
+  let touchStartMs = 0;
+  document.addEventListener('touchstart', (event) => (touchStartMs = event.timeStamp));
+  document.addEventListener(
+    'touchmove',
+    (event) => {
+      const isOnBlock = (event.target as Element).closest('[data-testid="long-press-surface"]') !== null;
+      if (isOnBlock && event.cancelable && event.timeStamp - touchStartMs >= LONG_PRESS_DURATION_MS)
+        event.preventDefault();
+    },
+    { passive: false },
+  );
+}
+
+/** react-native-web has no `sendAccessibilityEvent`. This one moves keyboard focus, unless a text field has it. */
+function addAccessibilityFocus(): void {
+  AccessibilityInfo.sendAccessibilityEvent = (view) => {
+    if (document.activeElement?.matches('input, textarea')) return;
+    const element = view as unknown as HTMLElement;
+    element.tabIndex = -1;
+    element.focus({ preventScroll: true });
+  };
+}
+
+export function emulateNativeBehavior(): void {
+  preventScrollAfterLongPress();
+  addAccessibilityFocus();
+}
