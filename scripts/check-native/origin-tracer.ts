@@ -1,5 +1,5 @@
 import type { NodePath, types } from '@babel/core';
-import { type CompiledModule, isWorkletFactory, resolveModuleKey } from './compiled-modules';
+import { type CallPath, type CompiledModule, isWorkletFactory, resolveModuleKey } from './compiled-modules';
 
 export function getChild(parent: NodePath, key: string): NodePath {
   return parent.get(key) as NodePath;
@@ -21,6 +21,10 @@ function getFunctionName({ node, parent }: NodePath): string | undefined {
   return id?.type === 'Identifier' ? id.name : undefined;
 }
 
+function isContextHook(origin: NodePath): boolean {
+  return getImportSource(origin) === 'react' && ['use', 'useContext'].includes(origin.toString());
+}
+
 /** React Compiler assigns a memoized variable twice: its value, and the same value read back from `$[index]`. */
 function isMemoCacheRead(expression: NodePath): boolean {
   return expression.isMemberExpression() && expression.get('object').isIdentifier({ name: '$' });
@@ -39,7 +43,7 @@ function listReturnedExpressions(functionPath: NodePath<types.Function>): NodePa
 }
 
 /**
- * Follows a value back through variables, imports, object properties, return values and parameters.
+ * Follows a value back through variables, imports, object properties, return values, parameters and React contexts.
  * An origin is a node where that ends: a function, a literal, a global, a package import or an opaque expression.
  */
 export class OriginTracer {
@@ -72,9 +76,7 @@ export class OriginTracer {
       case 'OptionalMemberExpression':
         return this.listPropertyValues(getChild(value, 'object'), getPropertyName(value));
       case 'CallExpression':
-        return this.findOrigins(getChild(value, 'callee')).flatMap((callee) =>
-          callee.isFunction() ? listReturnedExpressions(callee) : [],
-        );
+        return this.listCallResults(value);
       case 'ConditionalExpression':
         return [getChild(value, 'consequent'), getChild(value, 'alternate')];
       case 'LogicalExpression':
@@ -123,11 +125,32 @@ export class OriginTracer {
     return exporter ? this.listAssignedValues(exporter.program.scope, getChild(specifier, 'imported').toString()) : [];
   }
 
+  private listCallResults(call: NodePath): NodePath[] {
+    return this.findOrigins(getChild(call, 'callee')).flatMap((callee) => {
+      if (callee.isFunction()) return listReturnedExpressions(callee);
+      return isContextHook(callee) ? this.listProvidedValues(getChild(call, 'arguments.0')) : [];
+    });
+  }
+
+  /** `<Context value={value}>` compiles to `jsx(Context, { value })`. */
+  private listProvidedValues(context: NodePath): NodePath[] {
+    const contextOrigins = this.findOrigins(context);
+    return this.listCalls().flatMap((call) => {
+      const [elementType, props] = call.get('arguments');
+      if (!elementType?.isIdentifier() || !props?.isObjectExpression()) return [];
+      const isProvider = this.findOrigins(elementType).some((origin) => contextOrigins.includes(origin));
+      return isProvider ? this.listPropertyValues(props, 'value') : [];
+    });
+  }
+
+  private listCalls(): CallPath[] {
+    return [...this.modules.values()].flatMap((compiledModule) => compiledModule.calls);
+  }
+
   private listArguments(parameter: NodePath): NodePath[] {
     const functionPath = parameter.parentPath!;
     const functionName = getFunctionName(functionPath);
-    return [...this.modules.values()]
-      .flatMap((compiledModule) => compiledModule.calls)
+    return this.listCalls()
       .filter(({ node }) => node.callee.type === 'Identifier' && node.callee.name === functionName)
       .filter((call) => this.findOrigins(getChild(call, 'callee')).includes(functionPath))
       .flatMap((call) => call.get('arguments')[Number(parameter.key)] ?? []);

@@ -115,4 +115,19 @@ describe.each([
 
     expect(checkWorklets(rootDirectory)).toHaveLength(problemCount);
   });
+
+  it('a function that a context provides', () => {
+    writeModule(
+      'helpers.tsx',
+      `import { createContext, use } from 'react';
+      const ScrollContext = createContext(null);
+      export const useAutoScroll = () => use(ScrollContext);
+      export function ScrollProvider({ speed }) {
+        return <ScrollContext value={{ startScroll: () => { ${directive} speed.set(1); } }} />;
+      }`,
+    );
+    writeDragHook('startScroll()', 'const { startScroll } = useAutoScroll();');
+
+    expect(checkWorklets(rootDirectory)).toHaveLength(problemCount);
+  });
 });
