@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { RecoveryScreen } from '@/features/backup/RecoveryScreen';
 import { BlockEditorSheet } from '@/features/block-editor/BlockEditorSheet';
 import { ChildFormSheet } from '@/features/children/ChildFormSheet';
+import { ExportScreen } from '@/features/export/ExportScreen';
 import { GridScreen } from '@/features/grid/GridScreen';
 import { AboutScreen } from '@/features/settings/AboutScreen';
 import { LicensesScreen } from '@/features/settings/LicensesScreen';
@@ -54,6 +55,8 @@ export function RootNavigator(): ReactNode {
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Grid" component={GridScreen} />
+        {/* From iOS 26, a swipe anywhere goes back by default, which would compete with panning the preview. */}
+        <Stack.Screen name="Export" component={ExportScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Group screenOptions={SHEET_OPTIONS}>

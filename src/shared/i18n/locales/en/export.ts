@@ -1,1 +1,15 @@
-export const exportSheet = {} as const;
+export const exportSheet = {
+  preview: 'Preview of {{title}}',
+  caption: 'A4 landscape · Pinch to zoom',
+  blankCaption: 'A4 landscape · Print it and fill it in',
+  wholeFamily: 'Whole family',
+  wholeFamilyDescription: '{{timetableCount}} timetables on one sheet',
+  familyTitle: 'Our week',
+  saveToPhotos: 'Save to Photos',
+  share: 'Share',
+  saved: 'Saved to Photos',
+  shared: 'Timetable shared',
+  photosDenied: "Weeknest isn't allowed to save to Photos",
+  photosDeniedDetail: "Allow it in your phone's settings, or use Share.",
+  failed: "Couldn't create image, try again",
+} as const;

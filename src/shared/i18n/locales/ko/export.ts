@@ -1,1 +1,15 @@
-export const exportSheet = {} as const;
+export const exportSheet = {
+  preview: '{{title}} 미리보기',
+  caption: 'A4 가로 · 두 손가락으로 확대해 보세요',
+  blankCaption: 'A4 가로 · 인쇄해서 직접 적어 보세요',
+  wholeFamily: '온 가족',
+  wholeFamilyDescription: '시간표 {{timetableCount}}개를 한 장에 모아요',
+  familyTitle: '우리 가족 시간표',
+  saveToPhotos: '사진에 저장',
+  share: '공유',
+  saved: '사진에 저장했어요',
+  shared: '시간표를 공유했어요',
+  photosDenied: '사진에 저장할 권한이 없어요',
+  photosDeniedDetail: '휴대폰 설정에서 허용하거나 ‘공유’를 눌러 주세요.',
+  failed: '이미지를 만들지 못했어요. 다시 시도해 주세요',
+} as const;
