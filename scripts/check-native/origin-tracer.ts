@@ -118,7 +118,7 @@ export class OriginTracer {
   }
 
   private listExportedValues(specifier: NodePath): NodePath[] {
-    const importer = [...this.modules.values()].find(({ program }) => program.isAncestor(specifier))!;
+    const importer = [...this.modules.values()].find(({ program }) => program === specifier.scope.path)!;
     const exporter = this.modules.get(
       resolveModuleKey(getImportSource(specifier)!, importer.filePath, this.sourceDirectory) ?? '',
     );

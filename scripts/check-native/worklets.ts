@@ -57,14 +57,32 @@ function checkCall(call: CallPath, tracer: OriginTracer): string[] {
     .map((argument) => `a worklet passes ${argument} to ${callee}, and that callback has no 'worklet' directive`);
 }
 
+/** The plugin converts a gesture's callbacks by itself only when they are written in the hook's argument. */
+function checkGestureCallbacks(call: CallPath, tracer: OriginTracer): string[] {
+  const { callee } = call.node;
+  if (callee.type !== 'Identifier' || !/^use\w+Gesture$/.test(callee.name)) return [];
+
+  const isLibraryHook = tracer.findOrigins(getChild(call, 'callee')).every(isGlobalOrWorkletImport);
+  const properties = call
+    .get('arguments')
+    .flatMap((argument) => tracer.findOrigins(argument))
+    .flatMap((config) => (config.isObjectExpression() ? config.get('properties') : []));
+  if (!isLibraryHook || properties.some((property) => getPropertyName(property) === 'runOnJS')) return [];
+
+  return properties
+    .filter(
+      (property) => property.isObjectProperty() && tracer.findOrigins(property.get('value')).some(isNonWorkletFunction),
+    )
+    .map((property) => `${getPropertyName(property)} of ${callee.name} has no 'worklet' directive`);
+}
+
 export function checkWorklets(rootDirectory: string): string[] {
   const sourceDirectory = path.join(rootDirectory, 'src');
   const modules = compileModules(sourceDirectory);
   const tracer = new OriginTracer(modules, sourceDirectory);
   return [...modules.values()].flatMap(({ filePath, calls }) =>
     calls
-      .filter(isInsideWorklet)
-      .flatMap((call) => checkCall(call, tracer))
+      .flatMap((call) => (isInsideWorklet(call) ? checkCall(call, tracer) : checkGestureCallbacks(call, tracer)))
       .map((problem) => `${path.relative(rootDirectory, filePath)}: ${problem}`),
   );
 }

@@ -130,4 +130,19 @@ describe.each([
 
     expect(checkWorklets(rootDirectory)).toHaveLength(problemCount);
   });
+
+  it('a gesture callback that another module defines', () => {
+    writeModule(
+      'config.ts',
+      `export const createConfig = (top) => ({ onUpdate: (event) => { ${directive} top.set(event.y); } });`,
+    );
+    writeModule(
+      'drag.ts',
+      `import { usePanGesture } from 'react-native-gesture-handler';
+      import { createConfig } from './config';
+      export const useDrag = (top) => usePanGesture(createConfig(top));`,
+    );
+
+    expect(checkWorklets(rootDirectory)).toHaveLength(problemCount);
+  });
 });
