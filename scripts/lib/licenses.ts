@@ -16,7 +16,7 @@ export interface LicenseIndex {
   packages: { name: string; license: string; copyright: string; textIndex: number }[];
 }
 
-const TITLE_LINE = /^[# (]*(the )?(MIT|ISC) licen[cs]e( \(MIT\))?\)?$/i;
+const TITLE_LINE = /^[# (]*(the )?(MIT|ISC) licen[cs]e( \(MIT\))?[):]?$/i;
 const HORIZONTAL_RULE_LINE = /^[-=]{3,}$/;
 // The lookahead excludes prose such as "Copyright and related rights", and the Apache License's "Copyright [yyyy]".
 const COPYRIGHT_PARAGRAPH = /^copyright (?!and |\[)/i;
