@@ -16,6 +16,9 @@ export async function renderSvgToPng(view: HostInstance, { width, height }: Pixe
   const style = document.createElementNS(svg.namespaceURI, 'style');
   style.textContent = (await Promise.all(Object.values(FONTS).map(createFontFaceRule))).join('\n');
   svg.prepend(style);
+  // The sheet is sized in percent, which gives an image no intrinsic size.
+  svg.setAttribute('width', String(width));
+  svg.setAttribute('height', String(height));
 
   const image = new Image();
   image.src = URL.createObjectURL(new Blob([new XMLSerializer().serializeToString(svg)], { type: 'image/svg+xml' }));

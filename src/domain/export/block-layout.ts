@@ -8,16 +8,23 @@ import { createBlockTextLayout, type BlockLabels } from './block-text';
 import type { ExportContent } from './export-content';
 import { roundToPixel, type Frame, type TextRun } from './export-geometry';
 
-const COLUMN_PADDING = 2;
-const LANE_GAP = 2;
+const COLUMN_PADDING = 3;
+const LANE_GAP = 1.5;
 const ROW_GAP = 1;
+/** A lower block needs the height of the gap for its text. */
+const MIN_HEIGHT_WITH_GAP = 10;
 
-const WIDE_BLOCK = { minWidth: 140, stripeWidth: 5, textPadding: 7 };
-const MEDIUM_BLOCK = { minWidth: 60, stripeWidth: 5, textPadding: 4 };
-const NARROW_BLOCK = { stripeWidth: 3, textPadding: 1.5 };
+const BLOCK_INSETS = [
+  { minWidth: 130, stripeWidth: 5, textPadding: 7 },
+  { minWidth: 90, stripeWidth: 5, textPadding: 4.5 },
+  { minWidth: 60, stripeWidth: 4, textPadding: 3 },
+];
+const NARROW_BLOCK_INSETS = { stripeWidth: 3, textPadding: 1.5 };
 /** A lower block gives all of its height to one line of text. */
 const MIN_PADDED_HEIGHT = 16;
 const VERTICAL_PADDING = 1.5;
+/** A sheet has large text when every block is at least this high. */
+const MIN_LARGE_TEXT_HEIGHT = 54;
 
 export interface BlockFormatters {
   formatTime(minute: number): string;
@@ -35,8 +42,7 @@ export interface BlockLayout {
 }
 
 function getBlockMetrics({ x, y, width, height }: Frame): { stripeWidth: number; textFrame: Frame } {
-  const { stripeWidth, textPadding } =
-    [WIDE_BLOCK, MEDIUM_BLOCK].find(({ minWidth }) => width >= minWidth) ?? NARROW_BLOCK;
+  const { stripeWidth, textPadding } = BLOCK_INSETS.find(({ minWidth }) => width >= minWidth) ?? NARROW_BLOCK_INSETS;
   const verticalPadding = height >= MIN_PADDED_HEIGHT ? VERTICAL_PADDING : 0;
   return {
     stripeWidth,
@@ -56,7 +62,8 @@ export function layOutBlocks(
   getY: (minute: number) => number,
   formatters: BlockFormatters,
 ): BlockLayout[] {
-  const layOutText = createBlockTextLayout();
+  const isLargeText = blocks.every((block) => getY(block.endMin) - getY(block.startMin) >= MIN_LARGE_TEXT_HEIGHT);
+  const layOutText = createBlockTextLayout(isLargeText);
   const getChild = memoizeByKey((childId: string) => getById(children, childId));
   const getSubject = memoizeByKey((subjectId: string) => getById(subjects, subjectId));
   // A translation costs more than the layout of a block, and most times repeat on each day.
@@ -73,7 +80,7 @@ export function layOutBlocks(
     const labels: BlockLabels = {
       subject: subject.name,
       timeRange: getRangeFormatter(block.startMin)(block.endMin),
-      startTime: formatTime(block.startMin),
+      getStartTime: () => formatTime(block.startMin),
       location: block.location,
       pickup: block.pickupPerson && formatPickup(block.pickupPerson),
       child: children.length > 1 ? child : null,
@@ -95,11 +102,13 @@ export function layOutBlocks(
     assignLanes(blocksByWeekday.get(weekday) ?? [], childIds).map(({ block, laneIndex, laneCount }) => {
       const laneWidth = (columnWidth - 2 * COLUMN_PADDING + LANE_GAP) / laneCount;
       const startY = getY(block.startMin);
+      const slotHeight = getY(block.endMin) - startY;
+      const rowGap = slotHeight >= MIN_HEIGHT_WITH_GAP ? ROW_GAP : 0;
       return layOutBlock(block, {
         x: roundToPixel(gridFrame.x + columnIndex * columnWidth + COLUMN_PADDING + laneIndex * laneWidth),
-        y: startY + ROW_GAP / 2,
+        y: startY + rowGap / 2,
         width: roundToPixel(laneWidth - LANE_GAP),
-        height: getY(block.endMin) - startY - ROW_GAP,
+        height: slotHeight - rowGap,
       });
     }),
   );

@@ -5,14 +5,17 @@ import type { Frame, Size, TextRun } from './export-geometry';
 import { createLineWrapper, createSpan, type LineWrapper } from './line-wrapper';
 import { appendSpan, areRowsWithin, LINE_HEIGHT_EM, positionRows, SPAN_GAP, type TextRow } from './text-rows';
 
+/** `minWidth` limits the size by the width of a line, so that blocks in equal lanes look alike. */
 const FONT_SIZES = [
-  { subject: 15, detail: 12 },
-  { subject: 13, detail: 11 },
-  { subject: 11, detail: 9.5 },
-  { subject: 9.5, detail: 8.5 },
-  { subject: 8, detail: 7.5 },
+  { minWidth: 110, subject: 15, detail: 12 },
+  { minWidth: 76, subject: 13, detail: 10.5 },
+  { minWidth: 50, subject: 11, detail: 9 },
+  { minWidth: 36, subject: 9.5, detail: 8.5 },
+  { minWidth: 0, subject: 8, detail: 7.5 },
+  { minWidth: 0, subject: 7, detail: 7 },
 ];
-/** The location is omitted before the subject gets smaller than this. */
+const LARGE_FONT_SIZES = [{ minWidth: 160, subject: 20, detail: 14 }, ...FONT_SIZES];
+/** The location is omitted when it would reduce the subject to less than this size. */
 const MIN_SUBJECT_SIZE_WITH_LOCATION = 9.5;
 const MAX_SHORTENED_SIZE = 9;
 const MIN_FONT_SIZE = 6;
@@ -23,7 +26,8 @@ const DETAIL_SEPARATOR = ' · ';
 export interface BlockLabels {
   subject: string;
   timeRange: string;
-  startTime: string;
+  /** A function, because few blocks need it and a translation is slow. */
+  getStartTime: () => string;
   location: string | null;
   pickup: string | null;
   /** `null` on a sheet with one child. */
@@ -32,20 +36,21 @@ export interface BlockLabels {
 
 type TypeScale = Record<'subject' | 'detail' | 'child', LineWrapper>;
 
-function createTypeScales(maxWidth: number): TypeScale[] {
-  return FONT_SIZES.map((sizes) => ({
-    subject: createLineWrapper(maxWidth, { size: sizes.subject, weight: 'bold' }),
-    detail: createLineWrapper(maxWidth, { size: sizes.detail, weight: 'regular' }),
-    child: createLineWrapper(maxWidth, { size: sizes.detail, weight: 'bold' }),
-  }));
+function createTypeScales(maxWidth: number, fontSizes: typeof FONT_SIZES): TypeScale[] {
+  return fontSizes
+    .filter((sizes) => sizes.minWidth <= maxWidth)
+    .map((sizes) => ({
+      subject: createLineWrapper(maxWidth, { size: sizes.subject, weight: 'bold' }),
+      detail: createLineWrapper(maxWidth, { size: sizes.detail, weight: 'regular' }),
+      child: createLineWrapper(maxWidth, { size: sizes.detail, weight: 'bold' }),
+    }));
 }
 
 /** The details go below the subject: on one line if they fit, or else each on its own. */
 function arrangeStacked(subject: string, details: string[], scale: TypeScale): TextRow[] | undefined {
   const lines = [...scale.subject.wrapText(subject).lines];
-  const joinedDetails = details.join(DETAIL_SEPARATOR);
-  const isJoined = details.length > 1 && scale.detail.fitLine(joinedDetails) !== undefined;
-  for (const detail of isJoined ? [joinedDetails] : details) {
+  const joinedLine = details.length > 1 && scale.detail.fitLine(details.join(DETAIL_SEPARATOR));
+  for (const detail of joinedLine ? [joinedLine.text] : details) {
     const wrappedDetail = scale.detail.wrapText(detail);
     if (wrappedDetail.hasSplitWord) return undefined;
     lines.push(...wrappedDetail.lines);
@@ -105,17 +110,19 @@ function shortenRows({ subject, child }: BlockLabels, size: Size): TextRow[] {
 }
 
 function selectRows(labels: BlockLabels, allScales: TypeScale[], size: Size): TextRow[] {
-  const { subject, timeRange, startTime, location, pickup } = labels;
+  const { subject, timeRange, getStartTime, location, pickup } = labels;
   if (size.width < MIN_SUBJECT_WIDTH) return shortenRows(labels, size);
   // A word is split only when it is too wide at every font size.
   const unsplitScales = allScales.filter((scale) => !scale.subject.wrapText(subject).hasSplitWord);
-  const scales = unsplitScales.length > 0 ? unsplitScales : allScales.slice(-1);
-  const locationScales = scales.filter((scale) => scale.subject.font.size >= MIN_SUBJECT_SIZE_WITH_LOCATION);
+  const scales = unsplitScales.length > 0 ? unsplitScales : allScales.slice(-2);
+  const locationScales = scales.filter(
+    (scale, index) => index === 0 || scale.subject.font.size >= MIN_SUBJECT_SIZE_WITH_LOCATION,
+  );
   return (
     (location && fitRows(labels, [timeRange, location, pickup], locationScales, size)) ||
     (pickup && fitRows(labels, [timeRange, pickup], scales, size)) ||
     fitRows(labels, [timeRange], scales, size) ||
-    fitRows(labels, [startTime], scales, size) ||
+    fitRows(labels, [getStartTime()], scales, size) ||
     fitRows(labels, [], scales, size) ||
     shortenRows(labels, size)
   );
@@ -125,7 +132,8 @@ function selectRows(labels: BlockLabels, allScales: TypeScale[], size: Size): Te
  * Returns a function that lays out a block's text within `frame`. As space runs out, the font shrinks; then the
  * location, the pickup, the end time and the start time are omitted in that order; then the subject is shortened.
  */
-export function createBlockTextLayout(): (labels: BlockLabels, frame: Frame) => TextRun[] {
-  const getTypeScales = memoizeByKey(createTypeScales);
+export function createBlockTextLayout(isLargeText: boolean): (labels: BlockLabels, frame: Frame) => TextRun[] {
+  const fontSizes = isLargeText ? LARGE_FONT_SIZES : FONT_SIZES;
+  const getTypeScales = memoizeByKey((width: number) => createTypeScales(width, fontSizes));
   return (labels, frame) => positionRows(selectRows(labels, getTypeScales(frame.width), frame), frame);
 }

@@ -21,6 +21,7 @@ const DAY_HEADER_FONT: FontSpec = { size: 16, weight: 'bold' };
 const DAY_HEADER_HEIGHT = 40;
 const TIME_LABEL_FONT: FontSpec = { size: 13, weight: 'regular' };
 const TIME_LABEL_GAP = 12;
+const MIN_DIVIDED_HOUR_HEIGHT = 36;
 const SUBJECT_LEGEND_GAP = 18;
 const SUBJECT_LEGEND_STYLE = {
   font: { size: 13, weight: 'regular' },
@@ -87,7 +88,9 @@ export function layOutExportSheet(title: string, content: ExportContent, formatt
       frame,
       columnLineXs: Array.from({ length: weekdays.length + 1 }, (_, index) => getX(index)),
       hourLineYs: hourMarks.map(({ minute }) => getY(minute)),
-      halfHourLineYs: hourStarts.map((minute) => getY(minute + MINUTES_PER_HOUR / 2)),
+      halfHourLineYs: hourStarts
+        .filter((minute) => getY(minute + MINUTES_PER_HOUR) - getY(minute) >= MIN_DIVIDED_HOUR_HEIGHT)
+        .map((minute) => getY(minute + MINUTES_PER_HOUR / 2)),
     },
     blocks: layOutBlocks(content, frame, getY, formatters),
     subjectLegend: { ...legend, x, y: legendY },

@@ -1,6 +1,9 @@
 import { memoizeByKey } from '@/domain/reminders/memoize';
 import { measureText, wrapAtGraphemes, wrapAtWords, type FontSpec } from '@/domain/text-layout';
 
+/** Latin, Greek or Cyrillic. */
+const ENDS_IN_LETTER = /[A-Za-zÀ-ɏΆ-џ]$/;
+
 export interface Span {
   text: string;
   font: FontSpec;
@@ -24,25 +27,40 @@ export function createSpan(text: string, font: FontSpec): Span {
   return { text, font, width: measureText(text, font) };
 }
 
+/** Splits a range such as "11:30 AM–12:10 PM" into its two times. */
+function splitAtRangeDash(text: string): string[] {
+  return text.replace(/–(?=\S)/, '–\n').split('\n');
+}
+
 /** Splits after each hyphen and slash. */
 function splitAtPunctuation(text: string): string[] {
   return text.replace(/[-/](?=.)/g, '$&\n').split('\n');
 }
 
+/** Splits `word` into parts of similar width. A part that ends in a letter of an alphabet gets a hyphen. */
+function splitWord(word: string, maxWidth: number, font: FontSpec): string[] {
+  const maxPartWidth = maxWidth - measureText('-', font);
+  const wordWidth = measureText(word, font);
+  const averageWidth = wordWidth / Math.ceil(wordWidth / maxPartWidth);
+  const parts = wrapAtGraphemes(word, Math.min(maxPartWidth, averageWidth + font.size / 2), font);
+  return parts.map((part, index) => (index < parts.length - 1 && ENDS_IN_LETTER.test(part) ? `${part}-` : part));
+}
+
+/** In order of preference. */
+const LINE_SPLITTERS = [splitAtRangeDash, wrapAtWords, splitAtPunctuation, splitWord];
+
 function wrapSpan(span: Span, maxWidth: number): WrappedText {
   if (span.width <= maxWidth) return { lines: [span], hasSplitWord: false };
   const { font } = span;
-  const splitWideLines = (lines: Span[], splitText: (text: string) => string[]): Span[] =>
-    lines.flatMap((line) =>
-      line.width > maxWidth ? splitText(line.text).map((part) => createSpan(part, font)) : line,
-    );
-
-  // A time range such as "11:30 AM–12:10 PM" breaks at its dash before it breaks at a space.
-  const rangeLines = splitWideLines([span], (line) => line.replace(/–(?=\S)/, '–\n').split('\n'));
-  const wordLines = splitWideLines(rangeLines, (line) => wrapAtWords(line, maxWidth, font));
-  const unsplitLines = splitWideLines(wordLines, splitAtPunctuation);
-  const lines = splitWideLines(unsplitLines, (line) => wrapAtGraphemes(line, maxWidth, font));
-  return { lines, hasSplitWord: unsplitLines.some((line) => line.width > maxWidth) };
+  let lines = [span];
+  for (const splitText of LINE_SPLITTERS) {
+    lines = lines.flatMap((line) => {
+      const parts = line.width > maxWidth ? splitText(line.text, maxWidth, font) : [];
+      return parts.length > 1 ? parts.map((part) => createSpan(part, font)) : line;
+    });
+    if (lines.every((line) => line.width <= maxWidth)) return { lines, hasSplitWord: splitText === splitWord };
+  }
+  return { lines, hasSplitWord: true };
 }
 
 /** The results are cached, because the blocks of a sheet repeat a few texts. */

@@ -3,7 +3,7 @@ import type { Span } from './line-wrapper';
 
 export const LINE_HEIGHT_EM = 1.2;
 export const SPAN_GAP = 4;
-const MAX_TOP_PADDING = 6;
+const MAX_TOP_PADDING = 4.5;
 const MAX_ROW_GAP = 2;
 
 /** One line of a block. `leading` has the largest font and sets the height. */

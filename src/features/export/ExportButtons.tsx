@@ -21,7 +21,7 @@ export function ExportButtons({ busyDestination, onExport }: ExportButtonsProps)
         isBusy={busyDestination === 'photos'}
         isDisabled={busyDestination !== undefined}
         onPress={() => onExport('photos')}
-        style={styles.button}
+        style={styles.saveButton}
       />
       <Button
         label={t('exportSheet.share')}
@@ -29,7 +29,7 @@ export function ExportButtons({ busyDestination, onExport }: ExportButtonsProps)
         isBusy={busyDestination === 'share'}
         isDisabled={busyDestination !== undefined}
         onPress={() => onExport('share')}
-        style={styles.button}
+        style={styles.shareButton}
       />
     </View>
   );
@@ -37,5 +37,6 @@ export function ExportButtons({ busyDestination, onExport }: ExportButtonsProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  saveButton: { flexGrow: 1, maxWidth: '100%' },
+  shareButton: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -43,6 +43,6 @@ export function ExportOptions({
 }
 
 const styles = StyleSheet.create({
-  options: { paddingBottom: 8 },
-  switchRow: { maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: SCREEN_PADDING },
+  options: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingBottom: 8 },
+  switchRow: { paddingHorizontal: SCREEN_PADDING },
 });

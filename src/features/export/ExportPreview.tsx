@@ -43,11 +43,14 @@ export function ExportPreview({ layout, description }: { layout: ExportLayout; d
           </ZoomView>
         </>
       )}
+      <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.border }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  // Separates the zoomed white sheet from the white page.
+  outline: { borderWidth: 1, pointerEvents: 'none' },
   caption: { position: 'absolute', left: 0, right: 0, paddingTop: 10, textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RootScreenProps } from '@/shared/navigation';
-import { HEIGHTS, MAX_CONTENT_WIDTH } from '@/shared/theme/metrics';
+import { HEIGHTS, MAX_CONTENT_WIDTH, SCREEN_PADDING } from '@/shared/theme/metrics';
 import { StackScreen } from '@/shared/ui/Screen';
 import { CaptureView } from './CaptureView';
 import { ExportButtons } from './ExportButtons';
@@ -15,6 +15,8 @@ import { useImageExport } from './use-image-export';
 /** The margin that `StackScreen` puts around its floating controls. */
 const CONTROLS_MARGIN = 12;
 const SIDE_PANEL_WIDTH = 260;
+/** A lower landscape window has no room for controls above and below the preview. */
+const MIN_STACKED_HEIGHT = 600;
 
 export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactNode {
   const { timetableId, childId = null } = route.params;
@@ -25,7 +27,7 @@ export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactNode {
   const insets = useSafeAreaInsets();
   const [buttonsHeight, setButtonsHeight] = useState<number>(HEIGHTS.button);
 
-  const isLandscape = width > height;
+  const hasSidePanel = width > height && height < MIN_STACKED_HEIGHT;
   const buttonsInset = { marginBottom: buttonsHeight + 2 * CONTROLS_MARGIN + insets.bottom };
 
   return (
@@ -34,16 +36,16 @@ export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactNode {
       floatingControls={
         <View
           onLayout={(event) => setButtonsHeight(event.nativeEvent.layout.height)}
-          style={isLandscape ? styles.sideButtons : styles.bottomButtons}
+          style={hasSidePanel ? styles.sideButtons : styles.bottomButtons}
         >
           <ExportButtons busyDestination={job?.destination} onExport={startExport} />
         </View>
       }
     >
-      <View style={[styles.body, isLandscape ? styles.landscapeBody : buttonsInset]}>
+      <View style={[styles.body, hasSidePanel ? styles.sidePanelBody : buttonsInset]}>
         <ScrollView
           alwaysBounceVertical={false}
-          style={isLandscape ? [styles.sidePanel, buttonsInset] : styles.topPanel}
+          style={hasSidePanel ? [styles.sidePanel, buttonsInset] : styles.topPanel}
         >
           <ExportOptions {...options} />
         </ScrollView>
@@ -56,9 +58,9 @@ export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactNode {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  landscapeBody: { flexDirection: 'row-reverse' },
+  sidePanelBody: { flexDirection: 'row-reverse' },
   topPanel: { flexGrow: 0, maxHeight: '50%' },
   sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH },
-  bottomButtons: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  bottomButtons: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH - 2 * SCREEN_PADDING },
   sideButtons: { alignSelf: 'flex-end', width: SIDE_PANEL_WIDTH - 2 * CONTROLS_MARGIN },
 });

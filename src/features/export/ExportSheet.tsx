@@ -16,7 +16,8 @@ const FONT_PROPS = {
 } as const;
 
 /** The theme's `border` color is too faint on paper for the hour and day lines. */
-const GRID_LINE_OPACITY = 0.3;
+const HOUR_LINE_OPACITY = 0.25;
+const DAY_LINE_OPACITY = 0.45;
 
 function TextRuns({ runs, color }: { runs: TextRun[]; color: string }): ReactNode {
   return runs.map(({ text, font, anchor, x, y }, index) => (
@@ -33,11 +34,8 @@ function GridLines({ grid }: { grid: GridLayout }): ReactNode {
   return (
     <G fill="none">
       <Path d={createRowPath(halfHourLineYs)} stroke={colors.border} />
-      <Path
-        d={createRowPath(hourLineYs) + columnPath}
-        stroke={colors.textSecondary}
-        strokeOpacity={GRID_LINE_OPACITY}
-      />
+      <Path d={createRowPath(hourLineYs)} stroke={colors.textSecondary} strokeOpacity={HOUR_LINE_OPACITY} />
+      <Path d={columnPath} stroke={colors.textSecondary} strokeOpacity={DAY_LINE_OPACITY} />
     </G>
   );
 }

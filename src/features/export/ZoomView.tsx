@@ -24,7 +24,6 @@ export function ZoomView({ bounds, children }: { bounds: ZoomBounds; children: R
   const [settledScale, setSettledScale] = useState(1);
 
   const pinchGesture = usePinchGesture({
-    testID: 'zoom-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const current = transform.get();
@@ -37,7 +36,6 @@ export function ZoomView({ bounds, children }: { bounds: ZoomBounds; children: R
   });
 
   const panGesture = usePanGesture({
-    testID: 'zoom-pan',
     enabled: settledScale > 1,
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {

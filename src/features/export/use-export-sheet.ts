@@ -39,7 +39,7 @@ export function useExportSheet(timetableId: string, initialChildId: string | nul
 
   const title = isWholeFamily ? t('exportSheet.familyTitle') : timetable.name;
   const content = selectExportContent(appData, timetables, childId);
-  const formatPickup = (name: string): string => t('today.picksUp', { name });
+  const formatPickup = (name: string): string => t('exportSheet.pickup', { name });
   const descriptionParts = [
     t('exportSheet.preview', { title }),
     ...content.children.map(({ name }) => name),

@@ -5,11 +5,12 @@ export const exportSheet = {
   wholeFamily: 'Whole family',
   wholeFamilyDescription: '{{timetableCount}} timetables on one sheet',
   familyTitle: 'Our week',
+  pickup: 'Pickup: {{name}}',
   saveToPhotos: 'Save to Photos',
   share: 'Share',
   saved: 'Saved to Photos',
   shared: 'Timetable shared',
   photosDenied: "Weeknest isn't allowed to save to Photos",
-  photosDeniedDetail: "Allow it in your phone's settings, or use Share.",
+  photosDeniedDetail: 'Allow it in phone settings, or use Share.',
   failed: "Couldn't create image, try again",
 } as const;

@@ -5,6 +5,7 @@ export const exportSheet = {
   wholeFamily: '온 가족',
   wholeFamilyDescription: '시간표 {{timetableCount}}개를 한 장에 모아요',
   familyTitle: '우리 가족 시간표',
+  pickup: '픽업: {{name}}',
   saveToPhotos: '사진에 저장',
   share: '공유',
   saved: '사진에 저장했어요',
