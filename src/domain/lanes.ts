@@ -1,4 +1,4 @@
-import { compareByStart, type TimeRange } from './time';
+import { areRangesOverlapping, compareByStart, type TimeRange } from './time';
 
 interface ChildRange extends TimeRange {
   childId: string;
@@ -10,73 +10,58 @@ export interface LaneAssignment<Item> {
   laneCount: number;
 }
 
-/** Consecutive blocks of one child within a cluster. They share one lane. */
-interface Sequence<Item> {
-  childIndex: number;
-  endMin: number;
-  laneIndex: number;
-  assignments: LaneAssignment<Item>[];
-  /** The overlapping sequences that must be drawn to the left of this one. */
-  predecessors: Sequence<Item>[];
+type Assignments = LaneAssignment<ChildRange>[];
+
+function isLaneOccupied(lane: TimeRange[] | undefined, assignments: Assignments): boolean {
+  return lane?.some((range) => assignments.some(({ block }) => areRangesOverlapping(block, range))) ?? false;
 }
 
-function addToCluster<Item extends ChildRange>(
-  cluster: Sequence<Item>[],
-  assignment: LaneAssignment<Item>,
-  childIndex: number,
-): void {
-  const { startMin, endMin } = assignment.block;
-  // A child has a second sequence only where blocks of two timetables overlap on a combined sheet.
-  let sequence = cluster.find((candidate) => candidate.childIndex === childIndex && candidate.endMin <= startMin);
-  if (!sequence) {
-    sequence = { childIndex, endMin: startMin, laneIndex: 0, assignments: [], predecessors: [] };
-    cluster.push(sequence);
-    cluster.sort((first, second) => first.childIndex - second.childIndex);
-  }
-  let isLeftOfSequence = true;
-  for (const other of cluster) {
-    if (other === sequence) isLeftOfSequence = false;
-    if (other.endMin <= startMin) continue;
-    if (isLeftOfSequence) sequence.predecessors.push(other);
-    else other.predecessors.push(sequence);
-  }
-  sequence.endMin = endMin;
-  sequence.assignments.push(assignment);
+/** Puts one child's blocks, given in time order, in the lane after the last one that any of them overlaps. */
+function addChildToLanes(lanes: TimeRange[][], childAssignments: Assignments): void {
+  let laneIndex = lanes.length;
+  while (laneIndex > 0 && !isLaneOccupied(lanes[laneIndex - 1], childAssignments)) laneIndex -= 1;
+  const lane = (lanes[laneIndex] ??= []);
+
+  // A child's own blocks overlap only on a sheet that combines timetables.
+  const overlappingAssignments: Assignments = [];
+  let previousEndMin = 0;
+  childAssignments.forEach((assignment) => {
+    if (assignment.block.startMin < previousEndMin) {
+      overlappingAssignments.push(assignment);
+    } else {
+      assignment.laneIndex = laneIndex;
+      lane.push(assignment.block);
+      previousEndMin = assignment.block.endMin;
+    }
+  });
+  if (overlappingAssignments.length > 0) addChildToLanes(lanes, overlappingAssignments);
 }
 
-function resolveCluster<Item>(cluster: Sequence<Item>[]): void {
-  let laneCount = 1;
-  for (const sequence of cluster) {
-    for (const predecessor of sequence.predecessors) {
-      sequence.laneIndex = Math.max(sequence.laneIndex, predecessor.laneIndex + 1);
-    }
-    laneCount = Math.max(laneCount, sequence.laneIndex + 1);
-  }
-  for (const sequence of cluster) {
-    for (const assignment of sequence.assignments) {
-      assignment.laneIndex = sequence.laneIndex;
-      assignment.laneCount = laneCount;
-    }
-  }
+function layOutCluster(cluster: Assignments, childIds: string[]): void {
+  const lanes: TimeRange[][] = [];
+  childIds.forEach((childId) => {
+    const childAssignments = cluster.filter(({ block }) => block.childId === childId);
+    if (childAssignments.length > 0) addChildToLanes(lanes, childAssignments);
+  });
+  cluster.forEach((assignment) => {
+    assignment.laneCount = lanes.length;
+  });
 }
 
 /**
  * Splits a day column into lanes so that no block covers another. Blocks connected by overlaps form a cluster with
- * one `laneCount`. Overlapping children are placed in `childIds` order. The result is in time order.
+ * one `laneCount`. `childIds` lists every block's child, in lane order. The result is in time order.
  */
 export function assignLanes<Item extends ChildRange>(dayBlocks: Item[], childIds: string[]): LaneAssignment<Item>[] {
   const assignments = [...dayBlocks].sort(compareByStart).map((block) => ({ block, laneIndex: 0, laneCount: 1 }));
-  let cluster: Sequence<Item>[] = [];
+  let clusterStartIndex = 0;
   let clusterEndMin = 0;
-  for (const assignment of assignments) {
-    const { startMin, endMin, childId } = assignment.block;
-    if (startMin >= clusterEndMin) {
-      resolveCluster(cluster);
-      cluster = [];
-    }
-    addToCluster(cluster, assignment, childIds.indexOf(childId));
-    clusterEndMin = Math.max(clusterEndMin, endMin);
-  }
-  resolveCluster(cluster);
+  assignments.forEach(({ block }, index) => {
+    clusterEndMin = Math.max(clusterEndMin, block.endMin);
+    const next = assignments[index + 1];
+    if (next && next.block.startMin < clusterEndMin) return;
+    if (index > clusterStartIndex) layOutCluster(assignments.slice(clusterStartIndex, index + 1), childIds);
+    clusterStartIndex = index + 1;
+  });
   return assignments;
 }
