@@ -16,6 +16,8 @@ import {
 
 const DEFAULT_DURATION_MIN = 60;
 const DEFAULT_BREAK_MIN = 10;
+/** A longer gap, such as the one between school and an academy, is not a break between periods. */
+const MAX_BREAK_MIN = 60;
 
 /** The position of a block that is not stored yet. `childId` is empty while there are no children. */
 export type BlockDraft = ChildDay & TimeRange;
@@ -34,14 +36,14 @@ export function createDraftAtMinute(
   minute: number,
   today: LocalDate,
 ): BlockDraft {
-  const { dayStartMin, dayEndMin } = getById(appData.timetables, childDay.timetableId);
+  const { dayStartMin, dayEndMin, allowExactTimes } = getById(appData.timetables, childDay.timetableId);
   const tappedMin = clampValue(minute, dayStartMin, dayEndMin - 1);
-  const ranges = listOccupiedRanges(appData, childDay, today);
-  const gapStartMin = Math.max(
-    dayStartMin,
-    ...ranges.map((range) => range.endMin).filter((endMin) => endMin <= tappedMin),
-  );
-  const gapEndMin = Math.min(dayEndMin, ranges.find((range) => range.startMin > tappedMin)?.startMin ?? dayEndMin);
+  const blocks = listOccupyingBlocks(appData, childDay, today);
+  const earlierEndsMin = blocks.map((block) => block.endMin).filter((endMin) => endMin <= tappedMin);
+  const previousEndMin = Math.max(dayStartMin, ...earlierEndsMin);
+  const nextStartMin = Math.min(dayEndMin, blocks.find((block) => block.startMin > tappedMin)?.startMin ?? dayEndMin);
+  const gapStartMin = allowExactTimes ? previousEndMin : ceilToStep(previousEndMin);
+  const gapEndMin = allowExactTimes ? nextStartMin : floorToStep(nextStartMin);
 
   const latestStartMin = Math.max(dayStartMin, gapEndMin - MIN_BLOCK_DURATION_MIN);
   const startMin = clampValue(floorToStep(tappedMin), gapStartMin, latestStartMin);
@@ -60,11 +62,14 @@ function shiftToFreeRange(range: TimeRange, occupiedRanges: TimeRange[], breakMi
   return freeRange;
 }
 
-/** A draft in the child's first free hour of the day. */
+/** A draft in the child's first free hour of the day, or in the first free gap when no hour is free. */
 export function createDraftInFreeHour(appData: AppData, childDay: ChildDay, today: LocalDate): BlockDraft {
-  const { dayStartMin } = getById(appData.timetables, childDay.timetableId);
-  const firstHour = { startMin: dayStartMin, endMin: dayStartMin + DEFAULT_DURATION_MIN };
-  const { startMin } = shiftToFreeRange(firstHour, listOccupiedRanges(appData, childDay, today), 0);
+  const { dayStartMin, dayEndMin } = getById(appData.timetables, childDay.timetableId);
+  const occupiedRanges = listOccupiedRanges(appData, childDay, today);
+  const findFreeRange = (durationMin: number): TimeRange =>
+    shiftToFreeRange({ startMin: dayStartMin, endMin: dayStartMin + durationMin }, occupiedRanges, 0);
+  const freeHour = findFreeRange(DEFAULT_DURATION_MIN);
+  const { startMin } = freeHour.endMin <= dayEndMin ? freeHour : findFreeRange(MIN_BLOCK_DURATION_MIN);
   return createDraftAtMinute(appData, childDay, startMin, today);
 }
 
@@ -86,7 +91,8 @@ function listConsecutivePairs(blocks: Block[], { timetableId, childId }: ChildDa
 export function createNextDraft(appData: AppData, savedBlock: Block, today: LocalDate): BlockDraft | null {
   const { timetableId, childId, weekday } = savedBlock;
   const pairs = listConsecutivePairs(appData.blocks, savedBlock);
-  const [breakMin = DEFAULT_BREAK_MIN] = sortByFrequency(pairs.map(({ block, next }) => next.startMin - block.endMin));
+  const gapsMin = pairs.map(({ block, next }) => next.startMin - block.endMin);
+  const [breakMin = DEFAULT_BREAK_MIN] = sortByFrequency(gapsMin.filter((gapMin) => gapMin <= MAX_BREAK_MIN));
   const [matchingPeriod] = pairs
     .filter(({ block }) => block.weekday !== weekday && block.endMin === savedBlock.endMin)
     .map(({ next }) => next)
