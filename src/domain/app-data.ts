@@ -59,10 +59,14 @@ function assertNoOverlapWithinTimetables(blocks: Block[]): void {
   }
 }
 
-/** Validates `{ schemaVersion, ...appData }` from storage or from a backup. Throws a `ValidationError`. */
-export function parseAppData(input: unknown): AppData {
+export function assertSupportedVersion(input: unknown): void {
   const { schemaVersion } = parseRecord(versionSchema, input);
   if (schemaVersion > SCHEMA_VERSION) throw new ValidationError({ code: 'NEWER_VERSION', params: { schemaVersion } });
+}
+
+/** Validates `{ schemaVersion, ...appData }` from storage or from a backup. Throws a `ValidationError`. */
+export function parseAppData(input: unknown): AppData {
+  assertSupportedVersion(input);
   const appData = parseRecord(appDataSchema, input);
   assertUniqueIds(appData);
   assertUniqueSubjectNames(appData.subjects);

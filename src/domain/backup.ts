@@ -1,9 +1,10 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import * as z from 'zod';
-import { parseAppData } from './app-data';
+import { assertSupportedVersion, parseAppData } from './app-data';
 import { parseRecord } from './field-schemas';
 import { MAX_BACKUP_FILE_BYTES, MAX_BLOCK_COUNT } from './limits';
 import { SCHEMA_VERSION, timestampSchema, type AppData, type Block } from './schemas';
+import { countUtf8Bytes } from './text';
 import { ValidationError } from './validation-error';
 
 const APP_ID = 'weeknest';
@@ -11,7 +12,7 @@ const APP_ID = 'weeknest';
 const BACKUP_MARKER_PATTERN = /"(weeknest|exportedAt|timetableId|colorKey)"/;
 
 const appIdSchema = z.object({ app: z.literal(APP_ID) });
-const exportedAtSchema = z.object({ exportedAt: timestampSchema });
+const envelopeSchema = z.object({ exportedAt: timestampSchema, blocks: z.array(z.unknown()) });
 
 export interface Backup {
   appData: AppData;
@@ -22,14 +23,20 @@ function clearNotificationIds(blocks: Block[]): Block[] {
   return blocks.map((block) => ({ ...block, notificationIds: [] }));
 }
 
-export function serializeBackup({ appData, exportedAt }: Backup): string {
-  const blocks = clearNotificationIds(appData.blocks);
-  return JSON.stringify({ app: APP_ID, schemaVersion: SCHEMA_VERSION, exportedAt, ...appData, blocks }, null, 1);
-}
-
 /** Call it before the file is read. */
 export function assertBackupSize(sizeBytes: number): void {
   if (sizeBytes > MAX_BACKUP_FILE_BYTES) throw new ValidationError({ code: 'BACKUP_LIMIT', params: { sizeBytes } });
+}
+
+/** Throws BACKUP_LIMIT rather than return a file that is too large to restore. */
+export function serializeBackup({ appData, exportedAt }: Backup): string {
+  const blocks = clearNotificationIds(appData.blocks);
+  if (blocks.length > MAX_BLOCK_COUNT) {
+    throw new ValidationError({ code: 'BACKUP_LIMIT', params: { blockCount: blocks.length } });
+  }
+  const json = JSON.stringify({ app: APP_ID, schemaVersion: SCHEMA_VERSION, exportedAt, ...appData, blocks }, null, 1);
+  assertBackupSize(countUtf8Bytes(json));
+  return json;
 }
 
 function parseJson(text: string): unknown {
@@ -45,11 +52,13 @@ export function parseBackup(bytes: Uint8Array): Backup {
   // The WHATWG "decode" algorithm: a byte order mark selects the encoding and is removed.
   const content = parseJson(legacyHookDecode(bytes, 'utf-8'));
   if (!appIdSchema.safeParse(content).success) throw new ValidationError({ code: 'NOT_A_BACKUP' });
-  const appData = parseAppData(content);
-  if (appData.blocks.length > MAX_BLOCK_COUNT) {
+  // A newer version may have other fields and limits. The count comes next, since validating every block is slow.
+  assertSupportedVersion(content);
+  const { exportedAt, blocks } = parseRecord(envelopeSchema, content);
+  if (blocks.length > MAX_BLOCK_COUNT) {
     throw new ValidationError({ code: 'BLOCK_LIMIT', params: { maxCount: MAX_BLOCK_COUNT } });
   }
-  return { appData, exportedAt: parseRecord(exportedAtSchema, content).exportedAt };
+  return { appData: parseAppData(content), exportedAt };
 }
 
 /** Replaces every record. Notification ids, permission state and the master switch belong to this phone. */

@@ -1,7 +1,12 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export function countCodePoints(text: string): number {
   return [...text].length;
+}
+
+export function countUtf8Bytes(text: string): number {
+  return utf8fromString(text).length;
 }
 
 /** Shortens `text` to at most `maxLength` code points without splitting a grapheme cluster. */

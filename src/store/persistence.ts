@@ -1,7 +1,7 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { parseAppData } from '@/domain/app-data';
 import { MAX_BLOCK_COUNT, MAX_STORED_VALUE_BYTES } from '@/domain/limits';
 import { SCHEMA_VERSION, type AppData } from '@/domain/schemas';
+import { countUtf8Bytes } from '@/domain/text';
 import { ValidationError } from '@/domain/validation-error';
 import type { KeyValueStorage } from '@/services/device-services';
 
@@ -13,10 +13,6 @@ export async function readAppData(storage: KeyValueStorage): Promise<AppData | n
   const entries = Object.entries(await storage.getMany(STORAGE_KEYS));
   if (entries.every(([, json]) => json === null)) return null;
   return parseAppData(Object.fromEntries(entries.map(([key, json]) => [key, JSON.parse(json ?? 'null')])));
-}
-
-function countBytes(json: string): number {
-  return utf8fromString(json).length;
 }
 
 /**
@@ -35,8 +31,8 @@ export async function writeAppData(
   for (const key of DATA_KEYS) {
     if (nextData[key] === storedData?.[key]) continue;
     const json = JSON.stringify(nextData[key]);
-    const sizeBytes = countBytes(json);
-    if (sizeBytes > MAX_STORED_VALUE_BYTES && sizeBytes > countBytes(JSON.stringify(storedData?.[key] ?? null))) {
+    const sizeBytes = countUtf8Bytes(json);
+    if (sizeBytes > MAX_STORED_VALUE_BYTES && sizeBytes > countUtf8Bytes(JSON.stringify(storedData?.[key] ?? null))) {
       throw new ValidationError({ code: 'STORAGE_LIMIT', params: { key, sizeBytes } });
     }
     entries[key] = json;
