@@ -49,7 +49,8 @@ export function setBlocksSkipped(appData: AppData, { blockIds, date, isSkipped }
   const blocks = appData.blocks.map((block) => {
     if (!blockIds.includes(block.id)) return block;
     const otherDates = block.excludedDates.filter((excludedDate) => excludedDate !== date);
-    return { ...block, excludedDates: isSkipped ? [...otherDates, date].sort() : otherDates };
+    const excludedDates = isSkipped ? [...otherDates, date].sort() : otherDates;
+    return parseRecord(blockSchema, { ...block, excludedDates });
   });
   return { ...appData, blocks };
 }

@@ -12,7 +12,8 @@ export type LeadMin = (typeof LEAD_OPTIONS_MIN)[number];
 
 const idSchema = z.string().min(1);
 export const timestampSchema = z.iso.datetime({ offset: true });
-const localDateSchema = z.iso.date();
+// Years 1000 to 2999: date arithmetic must keep four-digit years, or string order is no longer date order.
+const localDateSchema = z.iso.date().regex(/^[12]/);
 const weekdaySchema = z.literal(WEEKDAYS);
 const minuteSchema = z.int().min(0).max(MINUTES_PER_DAY);
 const leadMinSchema = z.literal(LEAD_OPTIONS_MIN).nullable();

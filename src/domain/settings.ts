@@ -1,6 +1,8 @@
 import { getWeekStartByRegion } from 'weekstart';
+import { findById } from './collections';
 import { parseRecord } from './field-schemas';
 import { settingsSchema, type AppData, type Settings } from './schemas';
+import { ValidationError } from './validation-error';
 import { DAYS_PER_WEEK, WEEK_STARTS } from './weekdays';
 
 export function createDefaultSettings(regionCode: string, use24h: boolean): Settings {
@@ -18,5 +20,9 @@ export function createDefaultSettings(regionCode: string, use24h: boolean): Sett
 }
 
 export function updateSettings(appData: AppData, changes: Partial<Settings>): AppData {
-  return { ...appData, settings: parseRecord(settingsSchema, { ...appData.settings, ...changes }) };
+  const settings = parseRecord(settingsSchema, { ...appData.settings, ...changes });
+  if (settings.lastSubjectId !== null && !findById(appData.subjects, settings.lastSubjectId)) {
+    throw new ValidationError({ code: 'UNKNOWN_SUBJECT', params: { id: settings.lastSubjectId } });
+  }
+  return { ...appData, settings };
 }

@@ -11,8 +11,9 @@ export function saveSubject(appData: AppData, input: SubjectInput, context: Upda
   const createdAt = findById(appData.subjects, input.id)?.createdAt ?? context.timestamp;
   const subject = parseRecord(subjectSchema, { ...input, createdAt });
   const duplicate = findNameDuplicate(appData.subjects, subject);
-  if (duplicate)
+  if (duplicate) {
     throw new ValidationError({ code: 'DUPLICATE_SUBJECT', field: 'name', params: { name: duplicate.name } });
+  }
   return { ...appData, subjects: upsertById(appData.subjects, subject) };
 }
 
