@@ -9,11 +9,13 @@ export function reportIssue(issue: ValidationIssue): { params: ValidationIssue; 
 
 /** Trimmed, NFC-normalized text of at most `maxLength` code points. */
 export function createTextSchema(maxLength: number): z.ZodString {
+  // text.length is an upper bound for the code point count, and is much cheaper.
+  const isWithinLimit = (text: string): boolean => text.length <= maxLength || countCodePoints(text) <= maxLength;
   return z
     .string()
     .trim()
     .normalize('NFC')
-    .refine((text) => countCodePoints(text) <= maxLength, reportIssue({ code: 'TOO_LONG', params: { maxLength } }));
+    .refine(isWithinLimit, reportIssue({ code: 'TOO_LONG', params: { maxLength } }));
 }
 
 export function createNameSchema(maxLength: number): z.ZodString {

@@ -1,7 +1,8 @@
-import { getBlockDetails, type BlockDetails } from './block-details';
+import type { BlockDetails } from './block-details';
+import { getById, indexById } from './collections';
 import { getWeekday, type LocalDate, type LocalDateTime } from './local-date';
 import { getRunStatus, isTimetableRunning } from './run-dates';
-import type { AppData, Block, Child, Timetable } from './schemas';
+import type { AppData, Block, Child, Subject, Timetable } from './schemas';
 import { compareByStart, getDuration } from './time';
 
 /** A block on one date. */
@@ -31,9 +32,16 @@ export function listBlocksOnDate(appData: AppData, date: LocalDate, childId: str
 
 /** In time order; simultaneous occurrences are in the children's order. */
 export function listOccurrences(appData: AppData, date: LocalDate, childId: string | null = null): Occurrence[] {
-  const { children } = appData;
+  const { children, subjects } = appData;
+  const subjectsById = indexById(subjects);
   return listBlocksOnDate(appData, date, childId)
-    .map((block) => ({ ...getBlockDetails(appData, block), date, isSkipped: block.excludedDates.includes(date) }))
+    .map((block) => ({
+      block,
+      child: getById(children, block.childId),
+      subject: subjectsById.get(block.subjectId) as Subject,
+      date,
+      isSkipped: block.excludedDates.includes(date),
+    }))
     .sort(
       (first, second) =>
         compareByStart(first.block, second.block) || children.indexOf(first.child) - children.indexOf(second.child),

@@ -29,13 +29,10 @@ export function findFirstRunDate(
   weekday: Weekday,
   fromDate: LocalDate,
 ): LocalDate | undefined {
-  // A timetable only begins to run on its start date or on the day after an excluded range.
-  const resumeDates = timetables.flatMap((timetable) => [
-    timetable.startDate ?? fromDate,
-    ...timetable.excludedDateRanges.map((range) => addLocalDays(range.endDate, 1)),
-  ]);
-  return [fromDate, ...resumeDates.filter((date) => date > fromDate)]
-    .map((date) => advanceToWeekday(date, weekday))
-    .sort()
-    .find((date) => timetables.every((timetable) => isTimetableRunning(timetable, date)));
+  const date = advanceToWeekday(fromDate, weekday);
+  const status = timetables.map((timetable) => getRunStatus(timetable, date)).find(({ type }) => type !== 'running');
+  if (!status) return date;
+  if (status.type === 'notStarted') return findFirstRunDate(timetables, weekday, status.startDate);
+  if (status.type === 'excluded') return findFirstRunDate(timetables, weekday, addLocalDays(status.range.endDate, 1));
+  return undefined;
 }

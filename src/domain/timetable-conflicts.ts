@@ -26,11 +26,11 @@ function chooseResolution({ name, startDate, endDate }: Timetable, otherTimetabl
 /** The other timetables in `appData` that have a block overlapping one of `timetable`'s on a common date. */
 export function findTimetableConflicts(appData: AppData, timetable: Timetable, today: LocalDate): TimetableConflict[] {
   const ownBlocks = appData.blocks.filter((block) => block.timetableId === timetable.id);
+  const otherData = { ...appData, blocks: appData.blocks.filter((block) => block.timetableId !== timetable.id) };
   const overlappingIds = new Set<string>();
   for (const [childId, childBlocks] of groupByKey(ownBlocks, (block) => block.childId)) {
     for (const [weekday, dayBlocks] of groupByKey(childBlocks, (block) => block.weekday)) {
-      listOccupyingBlocks(appData, { timetableId: timetable.id, childId, weekday }, today)
-        .filter((other) => other.timetableId !== timetable.id)
+      listOccupyingBlocks(otherData, { timetableId: timetable.id, childId, weekday }, today)
         .filter((other) => dayBlocks.some((block) => areRangesOverlapping(block, other)))
         .forEach((other) => overlappingIds.add(other.timetableId));
     }
