@@ -1,23 +1,10 @@
-import { createActions } from '@/store/actions';
-import { createAppStore } from '@/store/app-store';
 import { readAppData } from '@/store/persistence';
 import { FakeDeviceLocale } from '@dev/fakes/fake-device-locale';
 import { FakeStorage } from '@dev/fakes/fake-storage';
 import { createAppDataFixture, createBlockFixture } from '@dev/fixtures/builders';
+import { createSeededStorage, launchStore } from '@test/support/launch-store';
 
 const JUN = { id: 'jun', name: 'Jun', colorKey: 'forest' };
-
-function createSeededStorage(appData = createAppDataFixture()) {
-  const storage = new FakeStorage();
-  storage.seedAppData(appData);
-  return storage;
-}
-
-async function launchStore(storage, deviceLocale = new FakeDeviceLocale()) {
-  const store = createAppStore({ storage, deviceLocale });
-  await store.loadAppData();
-  return { store, actions: createActions(store, deviceLocale) };
-}
 
 describe('loadAppData', () => {
   it('writes nothing on a first launch', async () => {
@@ -67,6 +54,34 @@ describe('loadAppData', () => {
 
     expect(store.getState().loadStatus).toBe('newerVersion');
   });
+
+  it('reports unreadable and writes nothing when a reference dangles', async () => {
+    const storage = createSeededStorage({ blocks: [createBlockFixture({ childId: 'deleted' })] });
+
+    const { store } = await launchStore(storage);
+
+    expect(store.getState().loadStatus).toBe('unreadable');
+    expect(storage.writeCount).toBe(0);
+  });
+
+  it('loads the data on a retry after a failed read', async () => {
+    const storage = Object.assign(createSeededStorage(), { shouldFailReads: true });
+    const { store } = await launchStore(storage);
+    storage.shouldFailReads = false;
+
+    await store.loadAppData();
+
+    expect(store.getState()).toMatchObject({ loadStatus: 'ready', appData: createAppDataFixture() });
+  });
+
+  it('does not read storage again once the data is loaded', async () => {
+    const { store, storage } = await launchStore(createSeededStorage());
+    storage.shouldFailReads = true;
+
+    await store.loadAppData();
+
+    expect(store.getState().loadStatus).toBe('ready');
+  });
 });
 
 describe('commitUpdate', () => {
@@ -80,7 +95,7 @@ describe('commitUpdate', () => {
   });
 
   it('writes only the changed collections, in one setMany', async () => {
-    const storage = createSeededStorage(createAppDataFixture({ blocks: [createBlockFixture()] }));
+    const storage = createSeededStorage({ blocks: [createBlockFixture()] });
     const { actions } = await launchStore(storage);
     const setMany = jest.spyOn(storage, 'setMany');
 
@@ -119,6 +134,22 @@ describe('commitUpdate', () => {
     await expect(actions.saveChild(JUN)).rejects.toThrow('Cannot commit while loadStatus is unreadable');
 
     expect(storage.backend.getItem('children')).toBe('[{"id":');
+  });
+
+  it('writes nothing when the update returns its input', async () => {
+    const { store, storage } = await launchStore(createSeededStorage());
+
+    await store.commitUpdate((appData) => appData);
+
+    expect(storage.writeCount).toBe(0);
+  });
+
+  it('increments editCount for an action', async () => {
+    const { store, actions } = await launchStore(createSeededStorage());
+
+    await actions.saveChild(JUN);
+
+    expect(store.getState().editCount).toBe(1);
   });
 
   it('leaves editCount unchanged when isUserEdit is false', async () => {
