@@ -21,6 +21,8 @@ const MAX_SHORTENED_SIZE = 9;
 const MIN_FONT_SIZE = 6;
 /** A narrower line holds too few letters to identify a subject. */
 const MIN_SUBJECT_WIDTH = 20;
+/** A narrower line would split the digits of a time. */
+const MIN_SPLIT_DETAIL_WIDTH = 40;
 const DETAIL_SEPARATOR = ' · ';
 
 export interface BlockLabels {
@@ -34,7 +36,12 @@ export interface BlockLabels {
   child: LabeledChild | null;
 }
 
-type TypeScale = Record<'subject' | 'detail' | 'child', LineWrapper>;
+interface TypeScale {
+  subject: LineWrapper;
+  detail: LineWrapper;
+  child: LineWrapper;
+  canSplitDetailWords: boolean;
+}
 
 function createTypeScales(maxWidth: number, fontSizes: typeof FONT_SIZES): TypeScale[] {
   return fontSizes
@@ -43,6 +50,7 @@ function createTypeScales(maxWidth: number, fontSizes: typeof FONT_SIZES): TypeS
       subject: createLineWrapper(maxWidth, { size: sizes.subject, weight: 'bold' }),
       detail: createLineWrapper(maxWidth, { size: sizes.detail, weight: 'regular' }),
       child: createLineWrapper(maxWidth, { size: sizes.detail, weight: 'bold' }),
+      canSplitDetailWords: maxWidth >= MIN_SPLIT_DETAIL_WIDTH && sizes.subject <= MIN_SUBJECT_SIZE_WITH_LOCATION,
     }));
 }
 
@@ -52,7 +60,7 @@ function arrangeStacked(subject: string, details: string[], scale: TypeScale): T
   const joinedLine = details.length > 1 && scale.detail.fitLine(details.join(DETAIL_SEPARATOR));
   for (const detail of joinedLine ? [joinedLine.text] : details) {
     const wrappedDetail = scale.detail.wrapText(detail);
-    if (wrappedDetail.hasSplitWord) return undefined;
+    if (wrappedDetail.hasSplitWord && !scale.canSplitDetailWords) return undefined;
     lines.push(...wrappedDetail.lines);
   }
   return lines.map((leading) => ({ leading }));

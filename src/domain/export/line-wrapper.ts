@@ -29,7 +29,8 @@ export function createSpan(text: string, font: FontSpec): Span {
 
 /** Splits a range such as "11:30 AM–12:10 PM" into its two times. */
 function splitAtRangeDash(text: string): string[] {
-  return text.replace(/–(?=\S)/, '–\n').split('\n');
+  const endIndex = text.indexOf('–') + 1;
+  return [text.slice(0, endIndex), text.slice(endIndex).trimStart()].filter(Boolean);
 }
 
 /** Splits after each hyphen and slash. */
@@ -49,18 +50,18 @@ function splitWord(word: string, maxWidth: number, font: FontSpec): string[] {
 /** In order of preference. */
 const LINE_SPLITTERS = [splitAtRangeDash, wrapAtWords, splitAtPunctuation, splitWord];
 
-function wrapSpan(span: Span, maxWidth: number): WrappedText {
-  if (span.width <= maxWidth) return { lines: [span], hasSplitWord: false };
-  const { font } = span;
-  let lines = [span];
-  for (const splitText of LINE_SPLITTERS) {
-    lines = lines.flatMap((line) => {
-      const parts = line.width > maxWidth ? splitText(line.text, maxWidth, font) : [];
-      return parts.length > 1 ? parts.map((part) => createSpan(part, font)) : line;
-    });
-    if (lines.every((line) => line.width <= maxWidth)) return { lines, hasSplitWord: splitText === splitWord };
+/** Applies `LINE_SPLITTERS` from `splitterIndex` on, until every line fits. */
+function wrapSpan(span: Span, maxWidth: number, splitterIndex = 0): WrappedText {
+  const splitText = LINE_SPLITTERS[splitterIndex];
+  if (span.width <= maxWidth || !splitText) return { lines: [span], hasSplitWord: false };
+  const wrappedText: WrappedText = { lines: [], hasSplitWord: splitText === splitWord };
+  for (const part of splitText(span.text, maxWidth, span.font)) {
+    const partSpan = part === span.text ? span : createSpan(part, span.font);
+    const { lines, hasSplitWord } = wrapSpan(partSpan, maxWidth, splitterIndex + 1);
+    wrappedText.lines.push(...lines);
+    wrappedText.hasSplitWord ||= hasSplitWord;
   }
-  return { lines, hasSplitWord: true };
+  return wrappedText;
 }
 
 /** The results are cached, because the blocks of a sheet repeat a few texts. */

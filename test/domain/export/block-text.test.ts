@@ -54,3 +54,9 @@ it.each([
 it('keeps the location when a long word has already reduced the font size', () => {
   expect(layOutTexts({ subject: 'Conversation', location: 'Room 3' }, 55, 60)).toContain('Room 3');
 });
+
+it('splits a location that has no spaces', () => {
+  const labels = { location: '서울교육대학교부설초등학교' };
+
+  expect(layOutTexts(labels, 80, 60)).toEqual(['Ballet', '15:00–16:20', '서울교육대학교', '부설초등학교']);
+});
