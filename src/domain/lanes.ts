@@ -39,10 +39,12 @@ function addChildToLanes(lanes: TimeRange[][], childAssignments: Assignments): v
 
 function layOutCluster(cluster: Assignments, childIds: string[]): void {
   const lanes: TimeRange[][] = [];
-  childIds.forEach((childId) => {
-    const childAssignments = cluster.filter(({ block }) => block.childId === childId);
-    if (childAssignments.length > 0) addChildToLanes(lanes, childAssignments);
+  // Sparse: forEach skips the children who have no block in the cluster.
+  const assignmentsByChildIndex: Assignments[] = [];
+  cluster.forEach((assignment) => {
+    (assignmentsByChildIndex[childIds.indexOf(assignment.block.childId)] ??= []).push(assignment);
   });
+  assignmentsByChildIndex.forEach((childAssignments) => addChildToLanes(lanes, childAssignments));
   cluster.forEach((assignment) => {
     assignment.laneCount = lanes.length;
   });
@@ -57,7 +59,7 @@ export function assignLanes<Item extends ChildRange>(dayBlocks: Item[], childIds
   let clusterStartIndex = 0;
   let clusterEndMin = 0;
   assignments.forEach(({ block }, index) => {
-    clusterEndMin = Math.max(clusterEndMin, block.endMin);
+    if (block.endMin > clusterEndMin) clusterEndMin = block.endMin;
     const next = assignments[index + 1];
     if (next && next.block.startMin < clusterEndMin) return;
     if (index > clusterStartIndex) layOutCluster(assignments.slice(clusterStartIndex, index + 1), childIds);
