@@ -5,7 +5,7 @@ import type { AppData, ExcludedDateRange, Timetable } from './schemas';
 import { areRangesOverlapping } from './time';
 
 /** The smallest change to the other timetable that removes the overlap. */
-export type ConflictResolution =
+type ConflictResolution =
   | { type: 'excludeDates'; range: ExcludedDateRange }
   | { type: 'setEndDate'; endDate: LocalDate }
   | { type: 'deactivate' };

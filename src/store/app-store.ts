@@ -12,7 +12,7 @@ import { createTaskQueue } from './task-queue';
 
 export type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newerVersion';
 
-export interface AppState {
+interface AppState {
   loadStatus: LoadStatus;
   /** Equal to storage while `loadStatus` is `ready`, and empty otherwise. */
   appData: AppData;
@@ -20,7 +20,7 @@ export interface AppState {
   editCount: number;
 }
 
-export type DataUpdate = (appData: AppData, context: UpdateContext) => AppData;
+type DataUpdate = (appData: AppData, context: UpdateContext) => AppData;
 
 interface CommitOptions {
   /** False for the app's own bookkeeping, which does not count in `editCount`. */

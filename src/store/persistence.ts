@@ -6,7 +6,7 @@ import { ValidationError } from '@/domain/validation-error';
 import type { KeyValueStorage } from '@/services/device-services';
 
 const DATA_KEYS = ['children', 'subjects', 'timetables', 'blocks', 'settings'] as const;
-export const STORAGE_KEYS = ['schemaVersion', ...DATA_KEYS];
+const STORAGE_KEYS = ['schemaVersion', ...DATA_KEYS];
 
 /** Resolves to `null` only when nothing was ever stored. Rejects when the data is unreadable or invalid. */
 export async function readAppData(storage: KeyValueStorage): Promise<AppData | null> {

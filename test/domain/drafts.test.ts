@@ -57,6 +57,7 @@ describe('createDraftAtMinute', () => {
   });
 
   it.each([
+    ['08:45', '08:45-09:35'],
     ['08:47', '08:45-09:35'],
     ['09:33', '09:25-09:35'],
   ])('with exact times fits a tap at %s into the gap 08:45-09:35 as %s', (time, expectedTime) => {
@@ -93,6 +94,8 @@ describe('createNextDraft', () => {
   it.each([
     ['repeats the duration after 10 minutes when no break is known', ['09:00-09:40'], '09:50-10:30'],
     ['repeats a break of 20 minutes', ['10:00-10:40', '09:00-09:40'], '11:00-11:40'],
+    ['repeats a break of 60 minutes', ['11:00-12:00', '09:00-10:00'], '13:00-14:00'],
+    ['fills the gap before a later block of the same day', ['09:00-09:40', '16:00-17:00'], '09:50-10:30'],
     ['adds no break after adjacent periods', ['09:40-10:20', '09:00-09:40'], '10:20-11:00'],
     ['repeats the short break, not lunch', ['13:00-13:40', '11:30-12:10', '10:40-11:20'], '13:50-14:30'],
     ['does not repeat a gap of several hours', ['16:00-17:00', '09:00-13:00'], '17:10-18:10'],
@@ -118,6 +121,19 @@ describe('createNextDraft', () => {
     const draft = getNextDraft(['08:55-09:40', '08:05-08:50'], [], { allowExactTimes: true });
 
     expect(draft).toEqual(createDraft('09:45-10:30'));
+  });
+
+  it('takes the earliest period when two other days continue differently', () => {
+    const mondayBlocks = createBlocks(['11:30-12:10', '16:00-17:00'], { weekday: 1 });
+    const fridayBlocks = createBlocks(['11:30-12:10', '13:30-14:10'], { weekday: 5 });
+
+    expect(getNextDraft(['11:30-12:10'], [...mondayBlocks, ...fridayBlocks])).toEqual(createDraft('13:30-14:10'));
+  });
+
+  it('stays on steps after a block of another timetable that ends at 10:25', () => {
+    const academyBlocks = createBlocks(['09:45-10:25'], { timetableId: 'academy' });
+
+    expect(getNextDraft(['09:00-09:40'], academyBlocks)).toEqual(createDraft('10:40-11:20'));
   });
 
   it('clips the draft at 24:00', () => {

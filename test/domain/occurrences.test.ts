@@ -128,6 +128,12 @@ describe('listFinishTimes', () => {
 });
 
 describe('listDaysOff', () => {
+  it('names no day off for a child whose blocks are all in another timetable', () => {
+    const blocks = [createBlockFixture({ timetableId: 'vacation' })];
+
+    expect(listDaysOff({ ...SCHOOL_YEAR, blocks }, '2027-02-02', 'mia')).toEqual([]);
+  });
+
   it.each([
     ['2027-02-02', null, ['Winter break']],
     ['2027-02-02', 'mia', ['Winter break']],

@@ -75,6 +75,7 @@ describe('record schemas', () => {
     ['timetable', { dayEndMin: 530 }, 'DAY_RANGE_TOO_SHORT', 'dayEndMin'],
     ['timetable', { dayStartMin: -10 }, 'INVALID_VALUE', 'dayStartMin'],
     ['timetable', { dayStartMin: 485 }, 'INVALID_VALUE', 'dayStartMin'],
+    ['timetable', { dayEndMin: 1205 }, 'INVALID_VALUE', 'dayEndMin'],
     ['timetable', { dayEndMin: 1450 }, 'INVALID_VALUE', 'dayEndMin'],
     ['timetable', { startDate: '2027-02-29' }, 'INVALID_VALUE', 'startDate'],
     ['timetable', { startDate: '2027-03-02', endDate: '2027-03-01' }, 'DATE_RANGE_REVERSED', 'endDate'],

@@ -46,6 +46,14 @@ describe('activating a timetable that overlaps another', () => {
     expect(conflicts).toMatchObject([{ otherTimetable: { id: 'term' }, resolution: { type: 'deactivate' } }]);
   });
 
+  it('from March 1 offers to end one that starts on February 28 on that day', () => {
+    const appData = createData({ term: { startDate: '2027-02-28' } });
+
+    const { conflicts } = reviewTimetable(appData, { ...CAMP, startDate: '2027-03-01' }, CONTEXT);
+
+    expect(conflicts[0].resolution).toEqual({ type: 'setEndDate', endDate: '2027-02-28' });
+  });
+
   it('resolves the conflict with each of two timetables', () => {
     const appData = createData();
     appData.timetables.push(createTimetableFixture({ id: 'academy' }));

@@ -102,6 +102,12 @@ describe('duplicateTimetable', () => {
     expect(duplicateTerm(APP_DATA).blocks).toEqual([TERM_BLOCK, ACADEMY_BLOCK, expectedCopy]);
   });
 
+  it('drops a space at the end of the shortened name', () => {
+    const appData = createAppDataFixture({ timetables: [{ ...TERM, name: `${'a'.repeat(34)} term` }] });
+
+    expect(duplicateTerm(appData).timetables[1].name).toBe(`${'a'.repeat(34)} copy`);
+  });
+
   it('shortens a name of 40 code points to make room for the suffix', () => {
     const appData = createAppDataFixture({ timetables: [{ ...TERM, name: '🎹'.repeat(40) }] });
 

@@ -1,5 +1,10 @@
 import { readAppData } from '@/store/persistence';
-import { createAppDataFixture, createBlockFixture, createSettingsFixture } from '@dev/fixtures/builders';
+import {
+  createAppDataFixture,
+  createBlockFixture,
+  createSettingsFixture,
+  createTimetableFixture,
+} from '@dev/fixtures/builders';
 import { createSeededStorage, launchStore } from '@test/support/launch-store';
 
 const BLOCKS = [createBlockFixture()];
@@ -12,6 +17,15 @@ function launchWithValue(key, json) {
 }
 
 describe('saveBlockForm', () => {
+  it('stores the wider day with shouldWidenDayRange', async () => {
+    const { storage, actions } = await launchStore(createSeededStorage());
+    const values = createBlockFixture({ time: '07:00-08:00', weekdays: [2], newSubjectName: null, newChildName: null });
+
+    await actions.saveBlockForm(values, { shouldWidenDayRange: true });
+
+    expect((await readAppData(storage)).timetables[0].dayStartMin).toBe(420);
+  });
+
   it('stores neither the inline subject nor Monday when Tuesday overlaps', async () => {
     const { storage, actions } = await launchStore(createSeededStorage({ blocks: BLOCKS }));
     const values = createBlockFixture({ id: 'piano', weekdays: [1, 2], newSubjectName: 'Piano', newChildName: null });
@@ -19,6 +33,16 @@ describe('saveBlockForm', () => {
     await expect(actions.saveBlockForm(values)).rejects.toMatchObject({ code: 'OVERLAP' });
 
     expect(await readAppData(storage)).toEqual(createAppDataFixture({ blocks: BLOCKS }));
+  });
+});
+
+describe('saveTimetable', () => {
+  it('deletes the blocks of a removed weekday with isConfirmed', async () => {
+    const { storage, actions } = await launchStore(createSeededStorage({ blocks: BLOCKS }));
+
+    await actions.saveTimetable(createTimetableFixture({ weekdays: [1] }), { isConfirmed: true });
+
+    expect((await readAppData(storage)).blocks).toEqual([]);
   });
 });
 

@@ -104,6 +104,16 @@ describe('commitUpdate', () => {
     expect(setMany.mock.calls).toEqual([[{ timetables: '[]', blocks: '[]' }]]);
   });
 
+  it('does not write the collection of the previous update again', async () => {
+    const { storage, actions } = await launchStore(createSeededStorage());
+    await actions.saveChild(JUN);
+    const setMany = jest.spyOn(storage, 'setMany');
+
+    await actions.updateSettings({ use24h: false });
+
+    expect(setMany.mock.calls).toEqual([[{ settings: expect.any(String) }]]);
+  });
+
   it('rejects and keeps the previous state when the write fails', async () => {
     const storage = createSeededStorage();
     const { store, actions } = await launchStore(storage);
