@@ -37,7 +37,7 @@ export function ControlSamples(): ReactNode {
     void showDialog({
       title: 'Dialog',
       message: 'Message',
-      items: ['First item', 'Second item'],
+      items: [{ text: 'Item', detail: 'Detail' }],
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -13,6 +13,7 @@ const HANGUL_WIDTH = 87;
 /** An upper bound for emoji and for the other characters that a system font draws. */
 const UNMEASURED_WIDTH = 135;
 const ELLIPSIS = '…';
+const ZERO_WIDTH_JOINER = '\u200D';
 
 export function isHangulSyllable(character: string): boolean {
   return character >= '가' && character <= '힣';
@@ -22,7 +23,8 @@ export function isHangulSyllable(character: string): boolean {
 export function measureText(text: string, font: FontSpec): number {
   const advanceWidths = ADVANCE_WIDTHS[font.weight];
   let width = 0;
-  for (const character of text) {
+  // Splitting graphemes is slow, and only a joined emoji sequence needs it.
+  for (const character of text.includes(ZERO_WIDTH_JOINER) ? splitGraphemes(text) : text) {
     width += advanceWidths[character] ?? (isHangulSyllable(character) ? HANGUL_WIDTH : UNMEASURED_WIDTH);
   }
   return (width * font.size) / 100;

@@ -79,7 +79,9 @@ export function DetailFields({
         >
           <LeadChips leadMin={values.reminderLeadMin} onSelect={(leadMin) => selectLead('reminderLeadMin', leadMin)} />
         </DisclosureRow>
-        {(isPermissionDenied || hasReminder(values)) && <ReminderWarnings values={values} />}
+        {(isPermissionDenied || hasReminder(values)) && (
+          <ReminderWarnings values={values} shouldScrollIntoView={expandedRow === 'reminder'} />
+        )}
       </>
       <DisclosureRow
         icon="car"

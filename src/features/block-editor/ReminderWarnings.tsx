@@ -7,6 +7,7 @@ import { ReminderBanners } from '@/shared/components/ReminderBanners';
 import { useNow } from '@/shared/hooks/ClockProvider';
 import { useErrorToast } from '@/shared/hooks/use-error-toast';
 import { Banner } from '@/shared/ui/Banner';
+import { ScrollTarget } from '@/shared/ui/SheetScrollView';
 import { useAppData, useReminderStatus, useStores } from '@/store/store-context';
 
 /** The plan as it would be after saving `values`, so that the reminder that passes the limit gets the warning. */
@@ -32,7 +33,12 @@ function useProjectedPlan(values: BlockFormValues): ReminderPlan {
   return planReminders({ ...appData, blocks: [...otherBlocks, ...projectedBlocks] }, now);
 }
 
-export function ReminderWarnings({ values }: { values: BlockFormValues }): ReactNode {
+interface ReminderWarningsProps {
+  values: BlockFormValues;
+  shouldScrollIntoView: boolean;
+}
+
+export function ReminderWarnings({ values, shouldScrollIntoView }: ReminderWarningsProps): ReactNode {
   const { t } = useTranslation();
   const { reminders } = useStores();
   const showErrorToast = useErrorToast();
@@ -43,16 +49,17 @@ export function ReminderWarnings({ values }: { values: BlockFormValues }): React
     label: t('reminders.turnOn'),
     onPress: () => reminders.enableReminders().catch(showErrorToast),
   };
+  const Container = shouldScrollIntoView ? ScrollTarget : View;
 
   return (
-    <View style={styles.warnings}>
+    <Container style={styles.warnings}>
       {!remindersEnabled && !isPermissionDenied && (
         <Banner variant="warning" text={t('reminders.turnedOff')} action={turnOnAction} />
       )}
       <ReminderBanners counts={projectedPlan} />
       {/* With the gap, this adds a bottom margin only while a banner is shown. */}
       <View />
-    </View>
+    </Container>
   );
 }
 

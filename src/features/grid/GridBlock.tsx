@@ -71,5 +71,5 @@ export const GridBlock = memo(function GridBlock({
 });
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', flexDirection: 'row', borderRadius: RADII.block, overflow: 'hidden' },
+  block: { position: 'absolute', borderRadius: RADII.block, overflow: 'hidden' },
 });

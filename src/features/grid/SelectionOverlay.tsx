@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   originCover: { position: 'absolute', opacity: 0.65, pointerEvents: 'none' },
   selection: { position: 'absolute', borderRadius: RADII.block, pointerEvents: 'none' },
   lifted: { boxShadow: FLOATING_SHADOW },
-  copy: { flex: 1, flexDirection: 'row', borderRadius: RADII.block, overflow: 'hidden' },
+  copy: { flex: 1, borderRadius: RADII.block, overflow: 'hidden' },
   invalidCopy: { opacity: 0.7 },
   outline: { position: 'absolute', inset: -1.5, borderWidth: 2, borderRadius: RADII.block + 1 },
 });

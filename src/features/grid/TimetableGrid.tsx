@@ -8,7 +8,7 @@ import { BlockLayer } from './BlockLayer';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { DraftLayer } from './DraftLayer';
 import { DragLayer } from './DragLayer';
-import { layoutBlocks, layoutColumns, type GridGeometry } from './grid-geometry';
+import { layOutBlocks, layOutColumns, type GridGeometry } from './grid-geometry';
 import { GridFrame } from './GridFrame';
 import { SlotLayer } from './SlotLayer';
 import { useGridScroll } from './use-grid-scroll';
@@ -26,7 +26,7 @@ interface TimetableGridProps {
 function useGridGeometry(timetable: Timetable, widenedWeekday: Weekday | null): GridGeometry {
   const width = useSafeAreaWidth();
   const weekStart = useAppData((appData) => appData.settings.weekStart);
-  const columns = layoutColumns(sortWeekdays(timetable.weekdays, weekStart), width, widenedWeekday);
+  const columns = layOutColumns(sortWeekdays(timetable.weekdays, weekStart), width, widenedWeekday);
   return { dayRange: getDayRange(timetable), columns, width };
 }
 
@@ -44,7 +44,7 @@ export function TimetableGrid({
   const scroll = useGridScroll(geometry.dayRange);
 
   const childIds = children.map((child) => child.id);
-  const positionedBlocks = layoutBlocks(blocks, childIds, geometry);
+  const positionedBlocks = layOutBlocks(blocks, childIds, geometry);
   const selection = positionedBlocks.find(({ block }) => block.id === selectedBlockId);
   const firstStartMin = blocks.length > 0 ? Math.min(...blocks.map((block) => block.startMin)) : timetable.dayStartMin;
 

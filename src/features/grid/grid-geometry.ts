@@ -42,7 +42,7 @@ export interface PositionedBlock extends Frame {
   sharesColumn: boolean;
 }
 
-export function layoutColumns(weekdays: Weekday[], gridWidth: number, widenedWeekday: Weekday | null): Column[] {
+export function layOutColumns(weekdays: Weekday[], gridWidth: number, widenedWeekday: Weekday | null): Column[] {
   const getWeight = (weekday: Weekday): number => (weekday === widenedWeekday ? WIDENED_COLUMN_WEIGHT : 1);
   const totalWeight = weekdays.reduce((sum, weekday) => sum + getWeight(weekday), 0);
   const unitWidth = (gridWidth - GUTTER_WIDTH - RIGHT_MARGIN) / totalWeight;
@@ -69,7 +69,7 @@ export function getVerticalFrame(range: TimeRange, dayRange: TimeRange): Vertica
 }
 
 /** In column order and then time order, which is also the order that a screen reader follows. */
-export function layoutBlocks(
+export function layOutBlocks(
   blocks: Block[],
   childIds: string[],
   { columns, dayRange }: GridGeometry,

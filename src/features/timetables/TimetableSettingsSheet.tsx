@@ -69,7 +69,7 @@ export function TimetableSettingsSheet({ navigation, route }: RootScreenProps<'T
   return (
     <BottomSheet
       controller={sheet}
-      title={t(storedTimetable ? 'timetableSettings.title' : 'timetables.add')}
+      title={t(storedTimetable ? 'timetableSettings.title' : 'timetables.newTitle')}
       onSave={saveTimetable}
       error={form.formError}
     >

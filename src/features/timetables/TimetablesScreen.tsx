@@ -22,7 +22,7 @@ export function TimetablesScreen({ navigation }: TabScreenProps<'Timetables'>): 
       <ScreenScrollView>
         {timetables.length === 0 && (
           <EmptyState illustration="blocks" title={t('timetables.emptyTitle')} message={t('timetables.emptyMessage')}>
-            <Button icon="add" label={t('timetables.add')} onPress={addTimetable} />
+            <Button icon="add" label={t('timetables.newTitle')} onPress={addTimetable} />
           </EmptyState>
         )}
         {timetables.map((timetable) => (

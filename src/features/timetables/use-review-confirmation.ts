@@ -7,6 +7,7 @@ import type { TimetableReview } from '@/domain/timetables';
 import { useToday } from '@/shared/hooks/ClockProvider';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { joinParts } from '@/shared/i18n/join-parts';
+import type { Message } from '@/shared/ui/Banner';
 import type { DialogOptions } from '@/shared/ui/Dialog';
 import { useDialog } from '@/shared/ui/DialogProvider';
 import { useInitialAppData } from '@/store/store-context';
@@ -19,13 +20,14 @@ export function useReviewConfirmation(): (review: TimetableReview) => Promise<bo
   const appData = useInitialAppData();
   const showDialog = useDialog();
 
-  function describeBlocks(blocks: Block[]): string[] {
+  function describeBlocks(blocks: Block[]): Message[] {
     return [...blocks]
       .sort((first, second) => first.weekday - second.weekday || compareByStart(first, second))
       .map((block) => getBlockDetails(appData, block))
-      .map(({ block, child, subject }) =>
-        joinParts([formatDayAndTime(block, 'abbreviated'), subject.name, child.name], ' · '),
-      );
+      .map(({ block, child, subject }) => ({
+        text: joinParts([subject.name, child.name], ' · '),
+        detail: formatDayAndTime(block, 'wide'),
+      }));
   }
 
   function createOffStepDialog(blocks: Block[]): DialogOptions {

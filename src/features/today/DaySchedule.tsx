@@ -66,6 +66,9 @@ export function DaySchedule({
     scrollViewRef.current?.scrollTo({ y: Math.max(0, event.nativeEvent.layout.y - SCROLL_MARGIN), animated: false });
   }
 
+  const tomorrowButton = isTomorrowOffStrip && (
+    <Button variant="text" size="small" label={t('today.seeTomorrow')} onPress={() => onSelectDate(tomorrow)} />
+  );
   return (
     <ScreenScrollView ref={scrollViewRef}>
       {listDaysOff(appData, date, childId).map(({ timetable, label }) => (
@@ -79,6 +82,7 @@ export function DaySchedule({
       {occurrences.length === 0 && (
         <EmptyState illustration="sleeping" title={t(isToday ? 'today.emptyToday' : 'today.emptyOtherDay')}>
           <Button variant="secondary" label={t('today.openTimetables')} onPress={onOpenTimetables} />
+          {tomorrowButton}
         </EmptyState>
       )}
       {occurrences.map((occurrence) => (
@@ -101,9 +105,7 @@ export function DaySchedule({
           />
         ))}
       </View>
-      {isTomorrowOffStrip && (
-        <Button variant="text" size="small" label={t('today.seeTomorrow')} onPress={() => onSelectDate(tomorrow)} />
-      )}
+      {occurrences.length > 0 && tomorrowButton}
     </ScreenScrollView>
   );
 }

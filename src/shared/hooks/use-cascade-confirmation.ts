@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { findById } from '@/domain/collections';
 import { useDialog } from '@/shared/ui/DialogProvider';
 import { useStores } from '@/store/store-context';
 
@@ -16,15 +17,14 @@ export function useCascadeConfirmation(
     const { blocks, timetables } = appStore.getState().appData;
     const affectedBlocks = blocks.filter((block) => block[REFERENCE_FIELDS[collection]] === id);
     const timetableIds = new Set(affectedBlocks.map((block) => block.timetableId));
-    const timetableNames = timetables
-      .filter((timetable) => timetableIds.has(timetable.id))
-      .map((timetable) => timetable.name)
-      .join(', ');
-    const count = affectedBlocks.length;
+    const onlyTimetable = timetableIds.size === 1 ? findById(timetables, [...timetableIds][0]) : undefined;
+    const params = {
+      count: affectedBlocks.length,
+      timetables: onlyTimetable?.name ?? t('common.timetableCount', { count: timetableIds.size }),
+    };
     return showDialog({
       title: t('common.deleteTitle', { name }),
-      message:
-        count > 0 ? t(`${collection}.deleteMessage`, { count, timetableNames }) : t('common.deleteUnusedMessage'),
+      message: params.count > 0 ? t(`${collection}.deleteMessage`, params) : t('common.deleteUnusedMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -32,7 +32,7 @@ function getRefusalKey(error: unknown): 'notBackup' | 'damaged' | 'newerVersion'
 
 function summarizeAppData({ children, timetables, blocks }: AppData, t: TFunction): string {
   const childNames = children.map((child) => child.name).join(', ');
-  const timetableCount = t('backup.timetableCount', { count: timetables.length });
+  const timetableCount = t('common.timetableCount', { count: timetables.length });
   return joinParts([childNames, timetableCount, t('common.classCount', { count: blocks.length })], ' · ');
 }
 
@@ -52,8 +52,8 @@ export function useRestoreBackup(): () => void {
     const hasRecords = appData.children.length + appData.subjects.length + appData.timetables.length > 0;
     const isDestructive = hasRecords || loadStatus !== 'ready';
     const date = formatDate(getLocalDateAt(backup.exportedAt, deviceLocale), 'yearMonthDay');
-    const fileContents = t('backup.fileContents', { summary: summarizeAppData(backup.appData, t) });
-    const phoneContents = t('backup.phoneContents', { summary: summarizeAppData(appData, t) });
+    const fileContents = { text: t('backup.fileContents'), detail: summarizeAppData(backup.appData, t) };
+    const phoneContents = { text: t('backup.phoneContents'), detail: summarizeAppData(appData, t) };
     return showDialog({
       title: t('backup.restoreTitle'),
       message: t(isDestructive ? 'backup.replaceMessage' : 'backup.restoreMessage', { date }),

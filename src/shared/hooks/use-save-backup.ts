@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { serializeBackup } from '@/domain/backup';
+import { hasValidationCode } from '@/domain/validation-error';
 import { useServices } from '@/services/services-context';
 import { useToast } from '@/shared/ui/ToastProvider';
 import { useStores } from '@/store/store-context';
@@ -28,5 +29,11 @@ export function useSaveBackup(): () => void {
     showToast({ text: t('backup.saved') });
   }
 
-  return () => runExclusiveTask(saveBackup).catch(() => showToast({ text: t('backup.saveFailed') }));
+  function showFailure(error: unknown): void {
+    if (hasValidationCode(error, 'BACKUP_LIMIT'))
+      showToast({ text: t('backup.saveTooLarge'), detail: t('errors.limitDetail') });
+    else showToast({ text: t('backup.saveFailed') });
+  }
+
+  return () => runExclusiveTask(saveBackup).catch(showFailure);
 }

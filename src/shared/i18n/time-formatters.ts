@@ -18,6 +18,9 @@ export interface TimeFormatters {
 
 export function createTimeFormatters(t: TFunction, use24h: boolean): TimeFormatters {
   const periodNames = { am: t('time.am'), pm: t('time.pm') };
+  // A grid or a sheet formats hundreds of times, so these templates are looked up once.
+  const periodTemplate = t('time.withPeriod', { time: '{{time}}', period: '{{period}}' });
+  const spokenTemplate = t('time.spokenRange', { start: '{{start}}', end: '{{end}}' });
 
   function formatPeriod(minute: number): string {
     return minute % MINUTES_PER_DAY < MINUTES_PER_DAY / 2 ? periodNames.am : periodNames.pm;
@@ -32,20 +35,24 @@ export function createTimeFormatters(t: TFunction, use24h: boolean): TimeFormatt
     return `${formatHour(minute)}:${String(minute % MINUTES_PER_HOUR).padStart(2, '0')}`;
   }
 
+  function addPeriod(digits: string, period: string): string {
+    return periodTemplate.replace('{{time}}', digits).replace('{{period}}', period);
+  }
+
   function formatTime(minute: number): string {
     if (use24h) return format24HourTime(minute);
-    return t('time.withPeriod', { time: formatDigits(minute), period: formatPeriod(minute) });
+    return addPeriod(formatDigits(minute), formatPeriod(minute));
   }
 
   function formatTimeRange({ startMin, endMin }: TimeRange): string {
     const period = formatPeriod(startMin);
     const sharesPeriod = !use24h && period === formatPeriod(endMin) && endMin < MINUTES_PER_DAY;
     if (!sharesPeriod) return `${formatTime(startMin)}–${formatTime(endMin)}`;
-    return t('time.withPeriod', { time: `${formatDigits(startMin)}–${formatDigits(endMin)}`, period });
+    return addPeriod(`${formatDigits(startMin)}–${formatDigits(endMin)}`, period);
   }
 
   function formatSpokenRange({ startMin, endMin }: TimeRange): string {
-    return t('time.spokenRange', { start: formatTime(startMin), end: formatTime(endMin) });
+    return spokenTemplate.replace('{{start}}', formatTime(startMin)).replace('{{end}}', formatTime(endMin));
   }
 
   function formatDuration(durationMin: number): string {

@@ -104,12 +104,12 @@ export function BottomSheet({
           />
         </GestureDetector>
         {error && (
-          <View style={styles.pinned}>
+          <View style={styles.error}>
             <Banner variant="danger" {...error} />
           </View>
         )}
         <SheetScrollView contentKey={contentKey}>{children}</SheetScrollView>
-        {footer && <View style={styles.pinned}>{footer}</View>}
+        {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
       </Animated.View>
       {isOpen && <ToastHost bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET} />}
     </View>
@@ -126,5 +126,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  pinned: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 },
+  error: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 10, borderTopWidth: 1 },
 });

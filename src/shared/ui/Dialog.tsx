@@ -8,6 +8,7 @@ import { RADII } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
 import { useHeadingFocus } from './accessibility-hooks';
 import { Backdrop } from './Backdrop';
+import type { Message } from './Banner';
 import { Button } from './Button';
 import { Text } from './Text';
 import { TextField } from './TextField';
@@ -16,8 +17,8 @@ import { useAndroidBack } from './use-android-back';
 export interface DialogOptions {
   title: string;
   message?: string;
-  /** Lines listed below `message`. */
-  items?: string[];
+  /** Listed below `message`. */
+  items?: Message[];
   /** Without it, the dialog has only the cancel button. */
   confirmLabel?: string;
   cancelLabel?: string;
@@ -76,10 +77,13 @@ export function Dialog({
           )}
           {items && (
             <View style={[styles.items, { backgroundColor: colors.fieldSurface }]}>
-              {items.map((item, index) => (
-                <Text key={index} variant="detail">
-                  {item}
-                </Text>
+              {items.map(({ text, detail }, index) => (
+                <View key={index} accessible>
+                  <Text variant="chip">{text}</Text>
+                  <Text variant="caption" color="textSecondary">
+                    {detail}
+                  </Text>
+                </View>
               ))}
             </View>
           )}
@@ -121,7 +125,7 @@ const styles = StyleSheet.create({
   dialog: { flexShrink: 1, width: '90%', maxWidth: 328, borderWidth: 1, borderRadius: RADII.sheet },
   content: { gap: 10, paddingHorizontal: 16, paddingTop: 24 },
   centered: { textAlign: 'center' },
-  items: { gap: 4, padding: 12, borderRadius: RADII.field },
+  items: { gap: 8, padding: 12, borderRadius: RADII.field },
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 8, padding: 16, paddingTop: 20 },
   button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

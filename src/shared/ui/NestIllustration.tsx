@@ -72,11 +72,15 @@ function Book({ fill }: FigureProps): ReactNode {
   );
 }
 
-function EmptyBlock({ fill }: FigureProps): ReactNode {
+function BlockColumn({ fill }: FigureProps): ReactNode {
   return (
     <>
-      <Rect width={37} height={78} rx={12} fill={fill} />
-      <Path d="M18.5 15v14M11.5 22h14" stroke={colors.text} {...LINE_PROPS} />
+      {[0, 26, 52].map((y) => (
+        <G key={y} transform={`translate(0 ${y})`}>
+          <Rect width={37} height={23} rx={6} fill={fill} />
+          <Path d="M8 9h18M8 15h10" stroke={colors.white} {...LINE_PROPS} strokeWidth={2.5} />
+        </G>
+      ))}
     </>
   );
 }
@@ -87,7 +91,7 @@ const FIGURES = {
   worried: WorriedBird,
   eggs: Egg,
   books: Book,
-  blocks: EmptyBlock,
+  blocks: BlockColumn,
 };
 
 export type IllustrationVariant = keyof typeof FIGURES;

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: SCREEN_PADDING, paddingVertical: 2 },
   corner: { minWidth: 56, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   rightCorner: { alignItems: 'flex-end' },
-  title: { flex: 1, textAlign: 'center' },
+  title: { flex: 1, paddingVertical: 6, textAlign: 'center' },
 });

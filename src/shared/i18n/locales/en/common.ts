@@ -20,6 +20,8 @@ export const common = {
   typeToConfirm: 'Type {{word}} to confirm',
   deleteTitle: 'Delete {{name}}?',
   deleteUnusedMessage: 'No classes will be deleted.',
+  timetableCount_one: '{{count}} timetable',
+  timetableCount_other: '{{count}} timetables',
   classCount_one: '{{count}} class',
   classCount_other: '{{count}} classes',
 } as const;

@@ -3,12 +3,12 @@ export const children = {
   add: 'Add child',
   edit: 'Edit child',
   emptyTitle: 'No children yet',
-  emptyMessage: 'Add each child once, then use them in any timetable.',
+  emptyMessage: 'Add each child once, for every timetable.',
   duplicateTitle: 'You already have a child called {{name}}',
   duplicateMessage: 'Only their colors will tell them apart.',
   saveAnyway: 'Save anyway',
-  deleteMessage_one: 'Their {{count}} class in {{timetableNames}} will be deleted too.',
-  deleteMessage_other: 'Their {{count}} classes in {{timetableNames}} will be deleted too.',
+  deleteMessage_one: 'Their {{count}} class in {{timetables}} will be deleted too.',
+  deleteMessage_other: 'Their {{count}} classes in {{timetables}} will be deleted too.',
 } as const;
 
 export const subjects = {
@@ -18,6 +18,6 @@ export const subjects = {
   namePlaceholder: 'Math, Piano, Swimming…',
   emptyTitle: 'No subjects yet',
   emptyMessage: 'Add them here, or as you fill in a timetable.',
-  deleteMessage_one: 'Its {{count}} class in {{timetableNames}} will be deleted too.',
-  deleteMessage_other: 'Its {{count}} classes in {{timetableNames}} will be deleted too.',
+  deleteMessage_one: 'Its {{count}} class in {{timetables}} will be deleted too.',
+  deleteMessage_other: 'Its {{count}} classes in {{timetables}} will be deleted too.',
 } as const;

@@ -1,7 +1,8 @@
 export const timetables = {
-  add: 'New timetable',
+  add: 'Add timetable',
+  newTitle: 'New timetable',
   emptyTitle: 'Create your first timetable',
-  emptyMessage: 'Make one for each child, or one for the whole family.',
+  emptyMessage: 'One for each child, or one for the family.',
   defaultName: "{{name}}'s week",
   menu: 'More options for {{name}}',
   notInUse: 'Not in use',
@@ -18,7 +19,7 @@ export const timetables = {
 
 export const timetableSettings = {
   title: 'Timetable settings',
-  namePlaceholder: 'Spring term',
+  namePlaceholder: 'e.g. Spring term',
   days: 'Days',
   dayStart: 'Day starts',
   dayEnd: 'Day ends',
@@ -58,7 +59,7 @@ export const dates = {
   dayOff: 'Day off',
   addDaysOff: 'Add days off',
   removeDaysOff: 'Remove {{label}}',
-  labelPlaceholder: 'Winter break',
+  labelPlaceholder: 'e.g. Winter break',
   firstDay: 'First day',
   lastDay: 'Last day',
   previousMonth: 'Previous month',

@@ -21,6 +21,7 @@ export const common = {
   typeToConfirm: '확인을 위해 ‘{{word}}’ 입력',
   deleteTitle: '‘{{name}}’ 삭제할까요?',
   deleteUnusedMessage: '함께 삭제되는 수업은 없어요.',
+  timetableCount_other: '시간표 {{count}}개',
   classCount_other: '수업 {{count}}개',
 } as const;
 

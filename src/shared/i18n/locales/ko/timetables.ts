@@ -1,5 +1,6 @@
 export const timetables = {
-  add: '새 시간표',
+  add: '시간표 추가',
+  newTitle: '새 시간표',
   emptyTitle: '첫 시간표를 만들어 보세요',
   emptyMessage: '아이마다 따로 만들어도, 하나에 모아도 좋아요.',
   defaultName: '{{name}} 시간표',
@@ -17,7 +18,7 @@ export const timetables = {
 
 export const timetableSettings = {
   title: '시간표 설정',
-  namePlaceholder: '1학기',
+  namePlaceholder: '예: 1학기',
   days: '요일',
   dayStart: '하루 시작',
   dayEnd: '하루 끝',
@@ -53,7 +54,7 @@ export const dates = {
   dayOff: '쉬는 날',
   addDaysOff: '쉬는 날 추가',
   removeDaysOff: '{{label}} 삭제',
-  labelPlaceholder: '겨울방학',
+  labelPlaceholder: '예: 겨울방학',
   firstDay: '첫날',
   lastDay: '마지막 날',
   previousMonth: '이전 달',
