@@ -55,7 +55,8 @@ export function readStored(storage, key) {
 
 /** Fires an event, and then lets the resulting write and sheet animation finish. */
 export async function dispatchEvent(element, eventName, ...eventData) {
-  await act(async () => fireEvent(element, eventName, ...eventData));
+  // The handler's promise is not awaited, since it may be waiting for a dialog.
+  await act(async () => void fireEvent(element, eventName, ...eventData));
   await advanceTime(MOTION_DURATION_MS);
 }
 
