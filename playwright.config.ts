@@ -26,6 +26,11 @@ export default defineConfig({
     actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium() },
   },
-  // The development server, so that React's warnings fail the flows.
-  webServer: { command: `npm run dev -- --port ${PORT} --strictPort`, port: PORT },
+  // A development build: it loads faster than the dev server's modules, and React's warnings still fail the flows.
+  webServer: {
+    command: `vite build --minify false --mode test-${PORT} && vite preview --mode test-${PORT} --port ${PORT} --strictPort`,
+    env: { NODE_ENV: 'development' },
+    port: PORT,
+    timeout: 300_000,
+  },
 });
