@@ -11,6 +11,9 @@ const APP_ID = 'weeknest';
 /** Strings that identify a backup whose JSON no longer parses, whatever its key order. */
 const BACKUP_MARKER_PATTERN = /"(weeknest|exportedAt|timetableId|colorKey)"/;
 
+/** What bytes that are not valid in the file's encoding decode to. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 const appIdSchema = z.object({ app: z.literal(APP_ID) });
 const envelopeSchema = z.object({ exportedAt: timestampSchema, blocks: z.array(z.unknown()) });
 
@@ -34,7 +37,9 @@ export function serializeBackup({ appData, exportedAt }: Backup): string {
   if (blocks.length > MAX_BLOCK_COUNT) {
     throw new ValidationError({ code: 'BACKUP_LIMIT', params: { blockCount: blocks.length } });
   }
-  const json = JSON.stringify({ app: APP_ID, schemaVersion: SCHEMA_VERSION, exportedAt, ...appData, blocks }, null, 1);
+  const content = { app: APP_ID, schemaVersion: SCHEMA_VERSION, exportedAt, ...appData, blocks };
+  // Escaped in the user's text, so that the reader can treat an unescaped one as a lost letter.
+  const json = JSON.stringify(content, null, 1).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
   assertBackupSize(countUtf8Bytes(json));
   return json;
 }
@@ -50,8 +55,10 @@ function parseJson(text: string): unknown {
 /** Throws a `ValidationError` for any content that is not a whole, valid backup. */
 export function parseBackup(bytes: Uint8Array): Backup {
   // The WHATWG "decode" algorithm: a byte order mark selects the encoding and is removed.
-  const content = parseJson(legacyHookDecode(bytes, 'utf-8'));
+  const text = legacyHookDecode(bytes, 'utf-8');
+  const content = parseJson(text);
   if (!appIdSchema.safeParse(content).success) throw new ValidationError({ code: 'NOT_A_BACKUP' });
+  if (text.includes(REPLACEMENT_CHARACTER)) throw new ValidationError({ code: 'INVALID_JSON' });
   // A newer version may have other fields and limits. The count comes next, since validating every block is slow.
   assertSupportedVersion(content);
   const { exportedAt, blocks } = parseRecord(envelopeSchema, content);

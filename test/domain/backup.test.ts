@@ -20,6 +20,20 @@ function editBackupText(changes) {
   return JSON.stringify({ ...BACKUP_V1, ...changes });
 }
 
+describe('letters that an encoding cannot hold', () => {
+  it('throws INVALID_JSON when a file with "Zoë" was saved again as Latin-1', () => {
+    const json = serializeBackup(createBackup({ children: [createChildFixture({ name: 'Zoë' })] }));
+
+    expect(catchValidationError(() => parseBackup(Buffer.from(json, 'latin1'))).code).toBe('INVALID_JSON');
+  });
+
+  it('restores a replacement character that the user typed', () => {
+    const json = serializeBackup(createBackup({ children: [createChildFixture({ name: 'Zo\uFFFD' })] }));
+
+    expect(parseBackup(Buffer.from(json)).appData.children[0].name).toBe('Zo\uFFFD');
+  });
+});
+
 describe('serializeBackup', () => {
   it('writes app, schemaVersion and exportedAt beside the records', () => {
     const content = JSON.parse(serializeBackup(createBackup()));
