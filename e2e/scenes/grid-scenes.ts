@@ -1,5 +1,5 @@
 import { createAppDataFixture, createBlockFixture } from '@dev/fixtures/builders';
-import { openGrid, tapButton, tapControl } from '../support/app';
+import { openGrid, tapControl } from '../support/app';
 import { dragBy, startTouch, tapSlot } from '../support/touch';
 import { appendTaps, fillField, openExport, openFirstBlock } from './steps';
 

@@ -25,6 +25,8 @@ function enableFakeSwitch(page, serviceName, switchName) {
 function waitUntilStable(page) {
   return page.evaluate(async () => {
     await document.fonts.ready;
+    // A deferred render keeps the thread busy until it has committed.
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 3000 }));
     let stableFrameCount = 0;
     const observer = new MutationObserver(() => (stableFrameCount = 0));
     observer.observe(document.body, { attributes: true, childList: true, subtree: true });

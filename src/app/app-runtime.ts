@@ -2,6 +2,7 @@ import type { i18n } from 'i18next';
 import type { Services } from '@/services/services-context';
 import { createI18n } from '@/shared/i18n/i18n';
 import { formatReminderMessage } from '@/shared/i18n/reminder-text';
+import { createTimeFormatters } from '@/shared/i18n/time-formatters';
 import { createActions } from '@/store/actions';
 import { createAppStore } from '@/store/app-store';
 import { createReminderController } from '@/store/reminders/reminder-controller';
@@ -22,7 +23,10 @@ export function createAppRuntime(services: Services): AppRuntime {
     store: appStore,
     notifier,
     deviceLocale,
-    formatMessage: (message, use24h) => formatReminderMessage(i18n.t, message, use24h),
+    createMessageFormatter: (use24h) => {
+      const { formatTime } = createTimeFormatters(i18n.t, use24h);
+      return (message) => formatReminderMessage(message, i18n.t, formatTime);
+    },
     getChannelName: () => i18n.t('reminders.title'),
   });
   return { services, stores: { appStore, actions: createActions(appStore, deviceLocale), reminders }, i18n };

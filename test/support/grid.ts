@@ -7,6 +7,8 @@ import { advanceTime, dispatchEvent, openGrid, renderApp } from './render-app';
 export async function renderGrid(data, options) {
   const services = await renderApp({ data, ...options });
   await openGrid();
+  // Taller than the content, so that no drag auto-scrolls. The browser flows cover that.
+  fireEvent(screen.getByTestId('grid-scroll-view'), 'layout', { nativeEvent: { layout: { height: 2000 } } });
   return services;
 }
 

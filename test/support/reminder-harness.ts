@@ -36,7 +36,14 @@ export function createDevice({ time = '2027-01-11 07:00', timeZone = 'UTC', ...d
 export function startProcess({ deviceLocale, storage, notifier }) {
   const store = createAppStore({ storage, deviceLocale });
   const getChannelName = () => 'Reminders';
-  const controller = createReminderController({ store, notifier, deviceLocale, formatMessage, getChannelName });
+  const createMessageFormatter = (use24h) => (message) => formatMessage(message, use24h);
+  const controller = createReminderController({
+    store,
+    notifier,
+    deviceLocale,
+    createMessageFormatter,
+    getChannelName,
+  });
   return { deviceLocale, storage, notifier, store, controller, actions: createActions(store, deviceLocale) };
 }
 

@@ -20,10 +20,11 @@ export function BlockEditorSheet(screenProps: RootScreenProps<'BlockEditor'>): R
   const { appStore } = useStores();
   const initialData = useInitialAppData();
   const { form, sheet, saveAndClose, saveAndAddNext, saveAndSkip, deleteBlock } = useBlockEditor(screenProps);
+  const { updateValues } = form;
   const isNew = 'draft' in params;
 
   function changeSelection(changes: Partial<BlockFormValues>): void {
-    form.updateValues(addSuggestedLocation(appStore.getState().appData.blocks, form.values, changes));
+    updateValues((values) => addSuggestedLocation(appStore.getState().appData.blocks, values, changes));
   }
 
   return (

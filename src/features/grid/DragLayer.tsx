@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AutoScroller } from './AutoScroller';
 import type { GridGeometry, PositionedBlock } from './grid-geometry';
 import { SelectionOverlay } from './SelectionOverlay';
 import { DragControlsContext, useBlockDrag } from './use-block-drag';
@@ -14,10 +15,11 @@ interface DragLayerProps {
 }
 
 export function DragLayer({ geometry, scroll, selection, onSelect, children }: DragLayerProps): ReactNode {
-  const { controls, session, previewRange } = useBlockDrag(geometry.dayRange, scroll, onSelect);
+  const { controls, session, previewRange } = useBlockDrag(geometry.dayRange, scroll.offsetY, onSelect);
   return (
     <DragControlsContext value={controls}>
       {children}
+      {previewRange && <AutoScroller scroll={scroll} session={session} updateDrag={controls.updateDrag} />}
       {selection && (
         <SelectionOverlay
           key={selection.block.id}

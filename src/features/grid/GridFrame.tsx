@@ -79,6 +79,7 @@ export function GridFrame({
     <Animated.ScrollView
       ref={scrollViewRef}
       testID="grid-scroll-view"
+      tabIndex={0}
       onScroll={handleScroll}
       onLayout={(event) => viewportHeight.set(event.nativeEvent.layout.height)}
       onContentSizeChange={scrollToInitialMinute}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findById, getById } from '@/domain/collections';
 import { createDraftAtMinute, createDraftInFreeHour } from '@/domain/drafts';
@@ -25,7 +25,9 @@ export function GridScreen({ navigation, route }: RootScreenProps<'Grid'>): Reac
   const [filterChildId, setFilterChildId] = useState<string | null>(null);
   const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
 
-  const visibleBlocks = filterChildId === null ? blocks : blocks.filter((block) => block.childId === filterChildId);
+  // The filter chip responds first; the blocks follow in an interruptible render.
+  const visibleChildId = useDeferredValue(filterChildId);
+  const visibleBlocks = visibleChildId === null ? blocks : blocks.filter((block) => block.childId === visibleChildId);
   const selectedBlock = findById(visibleBlocks, selectedBlockId);
   const editBlock = (blockId: string): void => navigation.navigate('BlockEditor', { blockId });
 

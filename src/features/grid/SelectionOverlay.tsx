@@ -41,7 +41,10 @@ export function SelectionOverlay({
     const current = session.get();
     return current?.origin.id === blockId ? getVerticalFrame(current.range, dayRange) : { top, height };
   });
-  const liveStyle = useAnimatedStyle(() => ({ top: liveFrame.get().top, height: liveFrame.get().height }));
+  const liveStyle = useAnimatedStyle(() => ({
+    height: liveFrame.get().height,
+    transform: [{ translateY: liveFrame.get().top }],
+  }));
 
   return (
     <>
@@ -83,7 +86,7 @@ export function SelectionOverlay({
 
 const styles = StyleSheet.create({
   originCover: { position: 'absolute', opacity: 0.65, pointerEvents: 'none' },
-  selection: { position: 'absolute', borderRadius: RADII.block, pointerEvents: 'none' },
+  selection: { position: 'absolute', top: 0, borderRadius: RADII.block, pointerEvents: 'none' },
   lifted: { boxShadow: FLOATING_SHADOW },
   copy: { flex: 1, borderRadius: RADII.block, overflow: 'hidden' },
   invalidCopy: { opacity: 0.7 },

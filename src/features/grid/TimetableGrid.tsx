@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { getDayRange } from '@/domain/block-rules';
 import type { Block, Timetable } from '@/domain/schemas';
 import { sortWeekdays, type Weekday } from '@/domain/weekdays';
@@ -8,7 +8,7 @@ import { BlockLayer } from './BlockLayer';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { DraftLayer } from './DraftLayer';
 import { DragLayer } from './DragLayer';
-import { layOutBlocks, layOutColumns, type GridGeometry } from './grid-geometry';
+import { layOutBlocks, layOutColumns, type GridGeometry, type PositionedBlock } from './grid-geometry';
 import { GridFrame } from './GridFrame';
 import { SlotLayer } from './SlotLayer';
 import { useGridScroll } from './use-grid-scroll';
@@ -30,6 +30,14 @@ function useGridGeometry(timetable: Timetable, widenedWeekday: Weekday | null): 
   return { dayRange: getDayRange(timetable), columns, width };
 }
 
+function usePositionedBlocks(blocks: Block[], geometry: GridGeometry): PositionedBlock[] {
+  const children = useAppData((appData) => appData.children);
+  // The first render has no blocks, so that the screen's transition starts without waiting for them.
+  const isFirstRender = useDeferredValue(false, true);
+  const childIds = children.map((child) => child.id);
+  return isFirstRender ? [] : layOutBlocks(blocks, childIds, geometry);
+}
+
 export function TimetableGrid({
   timetable,
   blocks,
@@ -38,13 +46,11 @@ export function TimetableGrid({
   onEditBlock,
   onPressSlot,
 }: TimetableGridProps): ReactNode {
-  const children = useAppData((appData) => appData.children);
   const [widenedWeekday, setWidenedWeekday] = useState<Weekday | null>(null);
   const geometry = useGridGeometry(timetable, widenedWeekday);
   const scroll = useGridScroll(geometry.dayRange);
+  const positionedBlocks = usePositionedBlocks(blocks, geometry);
 
-  const childIds = children.map((child) => child.id);
-  const positionedBlocks = layOutBlocks(blocks, childIds, geometry);
   const selection = positionedBlocks.find(({ block }) => block.id === selectedBlockId);
   const firstStartMin = blocks.length > 0 ? Math.min(...blocks.map((block) => block.startMin)) : timetable.dayStartMin;
 

@@ -1,12 +1,11 @@
 import throttle from 'lodash.throttle';
 import { createContext, useEffect, useState } from 'react';
-import { scrollTo, useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getDraggedRange, type DragMode } from '@/domain/drag';
-import { areRangesEqual, clampValue, type TimeRange } from '@/domain/time';
+import { areRangesEqual, type TimeRange } from '@/domain/time';
 import { useServices } from '@/services/services-context';
 import { MINUTE_HEIGHT } from './grid-geometry';
-import { getAutoScrollVelocity, type GridScroll } from './use-grid-scroll';
 import { useRangeChange, type BlockRange } from './use-range-change';
 
 const PREVIEW_INTERVAL_MS = 50;
@@ -18,14 +17,17 @@ export interface DragTarget {
   contentY: number;
 }
 
-export interface DragSession extends DragTarget {
-  /** The snapped and clamped result so far. */
-  range: TimeRange;
+interface DragMovement {
   /** The pointer's movement on screen. */
   travelY: number;
-  initialOffsetY: number;
   /** The session's own copy of the scroll offset, since scroll events lag behind auto-scroll. */
   offsetY: number;
+}
+
+export interface DragSession extends DragTarget, DragMovement {
+  /** The snapped and clamped result so far. */
+  range: TimeRange;
+  initialOffsetY: number;
   isReleased: boolean;
 }
 
@@ -33,7 +35,7 @@ export interface DragSession extends DragTarget {
 export interface DragControls {
   /** Returns false when another pointer is already dragging. */
   startDrag(target: DragTarget): boolean;
-  updateDrag(travelY: number): void;
+  updateDrag(movement: Partial<DragMovement>): void;
   finishDrag(isCanceled: boolean): void;
 }
 
@@ -47,8 +49,11 @@ interface BlockDrag {
   previewRange: TimeRange | null;
 }
 
-export function useBlockDrag(dayRange: TimeRange, scroll: GridScroll, onStart: (blockId: string) => void): BlockDrag {
-  const { scrollViewRef, offsetY, viewportHeight, contentHeight, coveredHeight } = scroll;
+export function useBlockDrag(
+  dayRange: TimeRange,
+  offsetY: SharedValue<number>,
+  onStart: (blockId: string) => void,
+): BlockDrag {
   const { haptics } = useServices();
   const changeRange = useRangeChange();
   const session = useSharedValue<DragSession | null>(null);
@@ -73,14 +78,6 @@ export function useBlockDrag(dayRange: TimeRange, scroll: GridScroll, onStart: (
     setDropCount((count) => count + 1);
   };
 
-  const applyMovement = (current: DragSession, travelY: number, nextOffsetY: number): void => {
-    'worklet';
-    const offsetMin = (travelY + nextOffsetY - current.initialOffsetY) / MINUTE_HEIGHT;
-    const range = getDraggedRange(current.origin, current.mode, offsetMin, dayRange);
-    session.set({ ...current, travelY, offsetY: nextOffsetY, range });
-    if (!areRangesEqual(range, current.range)) scheduleOnRN(handleStep, range);
-  };
-
   const startDrag = (target: DragTarget): boolean => {
     'worklet';
     if (session.get()?.isReleased === false) return false;
@@ -97,10 +94,15 @@ export function useBlockDrag(dayRange: TimeRange, scroll: GridScroll, onStart: (
     return true;
   };
 
-  const updateDrag = (travelY: number): void => {
+  const updateDrag = (movement: Partial<DragMovement>): void => {
     'worklet';
     const current = session.get();
-    if (current) applyMovement(current, travelY, current.offsetY);
+    if (!current) return;
+    const next = { ...current, ...movement };
+    const offsetMin = (next.travelY + next.offsetY - next.initialOffsetY) / MINUTE_HEIGHT;
+    const range = getDraggedRange(next.origin, next.mode, offsetMin, dayRange);
+    session.set({ ...next, range });
+    if (!areRangesEqual(range, current.range)) scheduleOnRN(handleStep, range);
   };
 
   const finishDrag = (isCanceled: boolean): void => {
@@ -111,21 +113,6 @@ export function useBlockDrag(dayRange: TimeRange, scroll: GridScroll, onStart: (
     scheduleOnRN(handleDrop, current.origin, isCanceled ? current.origin : current.range);
   };
 
-  const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    'worklet';
-    const current = session.get();
-    if (!current || current.isReleased) return;
-    const viewportY = current.contentY - current.initialOffsetY + current.travelY;
-    const velocity = getAutoScrollVelocity(viewportY, current.travelY, viewportHeight.get() - coveredHeight);
-    if (velocity === 0) return;
-    const maxOffsetY = Math.max(0, contentHeight - viewportHeight.get());
-    const nextOffsetY = clampValue(current.offsetY + velocity * (timeSincePreviousFrame ?? 0), 0, maxOffsetY);
-    scrollTo(scrollViewRef, 0, nextOffsetY, false);
-    applyMovement(current, current.travelY, nextOffsetY);
-  }, false);
-
-  const isDragging = previewRange !== null;
-  useEffect(() => autoScroll.setActive(isDragging), [autoScroll, isDragging]);
   useEffect(() => {
     if (dropCount > 0 && session.get()?.isReleased) session.set(null);
   }, [dropCount, session]);

@@ -25,11 +25,11 @@ export function useDragConfig(config: PanGestureConfig, findTarget: FindTarget):
       const { x, y, absoluteY } = touchDown.get();
       const target = findTarget(x, y);
       ownsDrag.set(target !== null && startDrag(target));
-      if (ownsDrag.get()) updateDrag(event.absoluteY - absoluteY);
+      if (ownsDrag.get()) updateDrag({ travelY: event.absoluteY - absoluteY });
     },
     onUpdate: (event) => {
       'worklet';
-      if (ownsDrag.get()) updateDrag(event.absoluteY - touchDown.get().absoluteY);
+      if (ownsDrag.get()) updateDrag({ travelY: event.absoluteY - touchDown.get().absoluteY });
     },
     onDeactivate: (event) => {
       'worklet';

@@ -13,7 +13,7 @@ import { useAppData, useReminderStatus, useStores } from '@/store/store-context'
 
 function NextReminder(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatTime, use24h } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const now = useNow();
   const appData = useAppData((data) => data);
   const reminder = findNextReminder(appData, now);
@@ -31,7 +31,7 @@ function NextReminder(): ReactNode {
       <Text variant="caption" color="textSecondary">
         {t('reminders.next', { date, time: formatTime(reminder.minute) })}
       </Text>
-      <Text>{formatReminderMessage(t, reminder.message, use24h)}</Text>
+      <Text>{formatReminderMessage(reminder.message, t, formatTime)}</Text>
     </View>
   );
 }

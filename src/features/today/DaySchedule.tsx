@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { hasReminder } from '@/domain/block-rules';
 import { addLocalDays, getWeekday, type LocalDate } from '@/domain/local-date';
 import {
   findNextStart,
@@ -16,7 +17,7 @@ import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ScreenScrollView } from '@/shared/ui/Screen';
-import { useAppData } from '@/store/store-context';
+import { useAppData, useReminderStatus } from '@/store/store-context';
 import { OccurrenceRow, useTimeColumnWidth } from './OccurrenceRow';
 
 /** Keeps the previous row partly visible above the row that the list opens at. */
@@ -46,10 +47,12 @@ export function DaySchedule({
   const { formatTime } = useFormatters();
   const now = useNow();
   const appData = useAppData((data) => data);
+  const isPermissionDenied = useReminderStatus((status) => status.isPermissionDenied);
   const timeColumnWidth = useTimeColumnWidth();
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
 
+  const areRemindersOn = appData.settings.remindersEnabled && !isPermissionDenied;
   const isToday = date === now.date;
   const tomorrow = addLocalDays(now.date, 1);
   const isTomorrowOffStrip = isToday && getWeekday(tomorrow) === appData.settings.weekStart;
@@ -90,6 +93,7 @@ export function DaySchedule({
           key={occurrence.block.id}
           {...occurrence}
           status={getOccurrenceStatus(occurrence, now, nextStartMin)}
+          hasBell={areRemindersOn && hasReminder(occurrence.block)}
           isHighlighted={occurrence.block.id === highlightedBlockId}
           onLayout={occurrence.block.id === scrollTargetId ? scrollToRow : undefined}
           onPress={onOpenBlock}

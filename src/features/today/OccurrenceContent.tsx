@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BlockDetails } from '@/domain/block-details';
 import type { OccurrenceStatus } from '@/domain/occurrences';
+import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { joinParts } from '@/shared/i18n/join-parts';
 import { useTheme } from '@/shared/theme/theme-context';
 import { Badge } from '@/shared/ui/Badge';
@@ -45,7 +45,7 @@ function Detail({ icon, text, color }: { icon: IconName; text: string; color: st
 }
 
 export function FullContent({ block, child, subject, status, statusText, hasBell }: ContentProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormatters();
   const { subjectTexts } = useTheme();
   const color = subjectTexts[subject.colorKey];
   const statusLabel = (

@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { BlockDetails } from '@/domain/block-details';
-import { hasReminder } from '@/domain/block-rules';
 import type { OccurrenceStatus } from '@/domain/occurrences';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { joinParts } from '@/shared/i18n/join-parts';
@@ -11,7 +10,6 @@ import { useTheme } from '@/shared/theme/theme-context';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
-import { useAppData, useReminderStatus } from '@/store/store-context';
 import { CompactContent, FullContent } from './OccurrenceContent';
 
 const TIME_COLUMN_WIDTHS = { twentyFourHour: 56, twelveHour: 78 };
@@ -23,8 +21,7 @@ export function useTimeColumnWidth(): number {
 }
 
 function useStatusText(status: OccurrenceStatus): string | undefined {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useFormatters();
   switch (status.type) {
     case 'running':
       return t('today.timeLeft', { duration: formatDuration(status.remainingMin) });
@@ -39,31 +36,29 @@ function useStatusText(status: OccurrenceStatus): string | undefined {
 
 interface OccurrenceRowProps extends BlockDetails {
   status: OccurrenceStatus;
+  hasBell: boolean;
   isHighlighted: boolean;
   onLayout?: (event: LayoutChangeEvent) => void;
   onPress: (blockId: string) => void;
   onLongPress: (blockId: string) => void;
 }
 
-export function OccurrenceRow({
+export const OccurrenceRow = memo(function OccurrenceRow({
   block,
   child,
   subject,
   status,
+  hasBell,
   isHighlighted,
   onLayout,
   onPress,
   onLongPress,
 }: OccurrenceRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatTime, formatSpokenRange } = useFormatters();
+  const { t, formatTime, formatSpokenRange } = useFormatters();
   const { colors, childColors, subjectFills } = useTheme();
-  const remindersEnabled = useAppData((appData) => appData.settings.remindersEnabled);
-  const isPermissionDenied = useReminderStatus((reminderStatus) => reminderStatus.isPermissionDenied);
   const timeColumnWidth = useTimeColumnWidth();
   const statusText = useStatusText(status);
 
-  const hasBell = remindersEnabled && !isPermissionDenied && hasReminder(block);
   const isRunning = status.type === 'running';
   const isCompact = status.type === 'finished' || status.type === 'skipped';
   const Content = isCompact ? CompactContent : FullContent;
@@ -128,7 +123,7 @@ export function OccurrenceRow({
       )}
     </Touchable>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginBottom: -4 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findById } from '@/domain/collections';
@@ -34,7 +34,10 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
   const children = useAppData((appData) => appData.children);
   const date = route.params?.date ?? today;
   const childId = findById(children, route.params?.childId)?.id ?? null;
-  const highlight = route.params?.highlight;
+  // The strip and the filter respond first; the list follows in an interruptible render.
+  const listDate = useDeferredValue(date);
+  const listChildId = useDeferredValue(childId);
+  const highlight = useDeferredValue(route.params?.highlight);
   const heading = useDayHeading(children.length > 0 ? date : today, today);
 
   function selectDate(nextDate: LocalDate): void {
@@ -67,12 +70,12 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
         />
       </View>
       <DaySchedule
-        key={`${date}/${childId}/${highlight?.pressedAtMs}`}
-        date={date}
-        childId={childId}
+        key={`${listDate}/${highlight?.pressedAtMs}`}
+        date={listDate}
+        childId={listChildId}
         highlightedBlockId={highlight?.blockId}
-        onOpenBlock={(blockId) => navigation.navigate('BlockEditor', { blockId, date })}
-        onOpenMenu={(blockId) => navigation.navigate('OccurrenceMenu', { blockId, date })}
+        onOpenBlock={(blockId) => navigation.navigate('BlockEditor', { blockId, date: listDate })}
+        onOpenMenu={(blockId) => navigation.navigate('OccurrenceMenu', { blockId, date: listDate })}
         onOpenTimetables={() => navigation.navigate('Timetables')}
         onSelectDate={selectDate}
       />

@@ -72,7 +72,8 @@ export function WeekStrip(props: WeekStripProps): ReactNode {
   const weekStart = useAppData((appData) => appData.settings.weekStart);
   // Week 0 is the current week.
   const currentWeekDate = getWeekStartDate(today, weekStart);
-  const selectedWeekIndex = Math.floor(countDaysBetween(currentWeekDate, props.selectedDate) / DAYS_PER_WEEK);
+  const selectedDayIndex = countDaysBetween(currentWeekDate, props.selectedDate);
+  const selectedWeekIndex = Math.floor(selectedDayIndex / DAYS_PER_WEEK);
   const getFirstDate = (weekIndex: number): LocalDate => addLocalDays(currentWeekDate, weekIndex * DAYS_PER_WEEK);
   const selectWeek = (weekIndex: number): void => props.onSelect(weekIndex === 0 ? today : getFirstDate(weekIndex));
 

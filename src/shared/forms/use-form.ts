@@ -13,7 +13,8 @@ export interface Form<Values> {
   fieldErrors: Partial<Record<keyof Values, string>>;
   /** A failure that belongs to no field, such as an overlap or a failed write. */
   formError: Message | undefined;
-  updateValues(changes: Partial<Values>): void;
+  /** Keeps its identity, so a field that passes a function instead of reading `values` need not render again. */
+  updateValues(changes: Partial<Values> | ((values: Values) => Partial<Values>)): void;
   /** Starts over with `values`, which then count as unchanged. */
   resetValues(values: Values): void;
   /** Returns a handler that runs `task` unless one is running, and shows its rejection as the form's errors. */
@@ -40,7 +41,10 @@ export function useForm<Values extends object>(createInitialValues: () => Values
     ),
     formError: error !== undefined && fieldIssues.length === 0 ? describeError(error, t, formatters) : undefined,
     updateValues: (changes) => {
-      setValues((currentValues) => ({ ...currentValues, ...changes }));
+      setValues((currentValues) => ({
+        ...currentValues,
+        ...(typeof changes === 'function' ? changes(currentValues) : changes),
+      }));
       setError(undefined);
     },
     resetValues: (nextValues) => {

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TimeRange } from '@/domain/time';
@@ -8,6 +9,8 @@ import { createDateFormatters, type DateFormatters } from './date-formatters';
 import { createTimeFormatters, type TimeFormatters } from './time-formatters';
 
 export interface Formatters extends TimeFormatters, DateFormatters {
+  /** For components that a list mounts many times. `useTranslation` copies the i18n instance on each mount. */
+  t: TFunction;
   formatDayAndTime(slot: TimeRange & { weekday: Weekday }, weekdayWidth: 'abbreviated' | 'wide'): string;
 }
 
@@ -23,6 +26,7 @@ export function FormattersProvider({ children }: { children: ReactNode }): React
   const timeFormatters = createTimeFormatters(t, use24h);
   const dateFormatters = createDateFormatters(t, i18n.language);
   const formatters: Formatters = {
+    t,
     ...timeFormatters,
     ...dateFormatters,
     formatDayAndTime: (slot, weekdayWidth) =>

@@ -7,6 +7,7 @@ const TOKENS = {
   cardSurface: ['#F7F7F7', '#2B2B2B'],
   elevatedSurface: ['#FFFFFF', '#2B2B2B'],
   fieldSurface: ['#F2F2F2', '#3C3C3C'],
+  segmentTrack: ['#EEEEF0', '#3C3C3C'],
   selectedSegment: ['#FFFFFF', '#5A5A5A'],
   switchTrack: ['#C4C4C4', '#5A5A5A'],
   text: ['#1A1A1A', '#FFFFFF'],

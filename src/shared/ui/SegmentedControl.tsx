@@ -17,7 +17,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
-      <View style={[styles.track, { backgroundColor: colors.border }]} />
+      <View style={[styles.track, { backgroundColor: colors.segmentTrack }]} />
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -9,7 +9,8 @@ import { diffNotifications, hasTimedOut, isDue, type FulfilledRequest } from './
 export interface SyncServices {
   notifier: Notifier;
   deviceLocale: DeviceLocale;
-  formatMessage(message: ReminderMessage, use24h: boolean): string;
+  /** Returns a formatter in the current language. */
+  createMessageFormatter(use24h: boolean): (message: ReminderMessage) => string;
   getChannelName(): string;
 }
 
@@ -33,8 +34,9 @@ function createRequests(
   plan: ReminderPlan,
 ): NotificationRequest[] {
   const timeZone = services.deviceLocale.getTimeZone();
+  const formatMessage = services.createMessageFormatter(appData.settings.use24h);
   return plan.notifications.map(({ reminderId, trigger, message, target }) => {
-    const text = services.formatMessage(message, appData.settings.use24h);
+    const text = formatMessage(message);
     const requestKey = [reminderId, trigger.isWeekly ? 'weekly' : trigger.date, timeZone, isExact, text].join('|');
     return { reminderId, requestKey, trigger, text, target, isExact };
   });
