@@ -28,7 +28,7 @@ export default defineConfig({
   },
   // A development build: it loads faster than the dev server's modules, and React's warnings still fail the flows.
   webServer: {
-    command: `vite build --minify false --mode test-${PORT} && vite preview --mode test-${PORT} --port ${PORT} --strictPort`,
+    command: `vite build --logLevel error --minify false --mode test-${PORT} && vite preview --mode test-${PORT} --port ${PORT} --strictPort`,
     env: { NODE_ENV: 'development' },
     port: PORT,
     timeout: 300_000,

@@ -8,7 +8,6 @@ import { TodayScreen } from '@/features/today/TodayScreen';
 import type { TabParamList } from '@/shared/navigation';
 import { MAX_CONTENT_WIDTH } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
@@ -42,6 +41,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               key={name}
               role="tab"
               aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(`tabs.${name}`)}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
@@ -49,7 +50,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               <Text
                 variant={isSelected ? 'smallStrong' : 'small'}
                 color={color}
-                maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+                allowFontScaling={false}
                 style={styles.label}
               >
                 {t(`tabs.${name}`)}

@@ -13,13 +13,16 @@ export function CurrentTimeLine({ geometry: { columns, dayRange } }: { geometry:
 
   const frame = { top: getMinuteY(minute, dayRange), left: column.left, width: column.width };
   return (
-    <View testID="current-time-line" style={[styles.line, frame, { backgroundColor: colors.accentText }]}>
+    <View testID="current-time-line" style={[styles.marker, frame]}>
+      <View style={[styles.line, { backgroundColor: colors.accentText }]} />
       <View style={[styles.dot, { backgroundColor: colors.accentText }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { position: 'absolute', height: 2, marginTop: -1, pointerEvents: 'none' },
+  marker: { position: 'absolute', marginTop: -1, pointerEvents: 'none' },
+  // Translucent, so that the text under it stays readable.
+  line: { height: 2, opacity: 0.45 },
   dot: { position: 'absolute', top: -3, left: -4, width: 8, height: 8, borderRadius: 4 },
 });

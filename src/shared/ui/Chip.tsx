@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { HEIGHTS, MIN_TOUCH_SIZE, RADII } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,7 +12,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   isDisabled?: boolean;
-  /** Shares the row's width with its siblings. */
+  /** Shares the row's width with its siblings, unless large text makes them wrap. */
   isStretched?: boolean;
   leading?: ReactNode;
   /** Fixed colors. Selection is then shown as an outline. */
@@ -31,6 +32,7 @@ export function Chip({
   const { colors } = useTheme();
   const backgroundColor = tint?.fill ?? (isSelected ? colors.text : colors.fieldSurface);
   const textColor = tint?.text ?? (isSelected ? colors.background : colors.text);
+  const sharesRow = isStretched && PixelRatio.getFontScale() <= MAX_FIXED_LAYOUT_FONT_SCALE;
   const borderColor = isSelected ? colors.text : backgroundColor;
   return (
     <Touchable
@@ -38,9 +40,9 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.target, isStretched && styles.stretchedTarget]}
+      style={[styles.target, sharesRow && styles.stretchedTarget]}
     >
-      <View style={[styles.pill, isStretched && styles.stretchedPill, { backgroundColor, borderColor }]}>
+      <View style={[styles.pill, sharesRow && styles.stretchedPill, { backgroundColor, borderColor }]}>
         {leading}
         <Text variant="chip" numberOfLines={1} style={[styles.label, { color: textColor }]}>
           {label}
