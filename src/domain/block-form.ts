@@ -4,12 +4,14 @@ import { saveChild } from './children';
 import { getById, upsertById } from './collections';
 import { createNameSchema, parseRecord } from './field-schemas';
 import { MAX_CHILD_NAME_LENGTH, MAX_SUBJECT_NAME_LENGTH } from './limits';
+import type { LocalDate } from './local-date';
 import { CHILD_COLOR_KEYS, findLeastUsedColor, SUBJECT_COLOR_KEYS } from './palette';
 import { weekdaysSchema, type AppData, type Timetable } from './schemas';
 import { updateSettings } from './settings';
 import { saveSubject } from './subjects';
 import { findByName } from './text';
 import { ceilToStep, floorToStep, type TimeRange } from './time';
+import { applyResolutions, findTimetableConflicts, type TimetableConflict } from './timetable-conflicts';
 import type { UpdateContext } from './update-context';
 import type { Weekday } from './weekdays';
 
@@ -24,6 +26,8 @@ export interface BlockFormValues extends Omit<BlockInput, 'weekday' | 'excludedD
 
 export interface SaveBlockFormOptions {
   shouldWidenDayRange?: boolean;
+  /** Their resolutions are applied first. */
+  conflicts?: TimetableConflict[];
 }
 
 /** The form's fields that `blockSchema` does not have. */
@@ -48,15 +52,25 @@ function widenDayRange(appData: AppData, values: BlockFormValues, context: Updat
   return { ...appData, timetables: upsertById(appData.timetables, widenedTimetable) };
 }
 
+/** The overlaps of `values` with other timetables that its own timetable's dates can resolve, as a vacation's do. */
+export function findDatedConflicts(appData: AppData, values: BlockFormValues, today: LocalDate): TimetableConflict[] {
+  const timetable = getById(appData.timetables, values.timetableId);
+  const blocks = values.weekdays.map((weekday) => ({ ...values, weekday }));
+  return findTimetableConflicts(appData, timetable, blocks, today).filter(
+    ({ resolution }) => resolution.type !== 'deactivate',
+  );
+}
+
 /** Saves the inline subject, the inline child and every weekday's block, or throws and saves none of them. */
 export function saveBlockForm(
   appData: AppData,
   values: BlockFormValues,
   context: UpdateContext,
-  { shouldWidenDayRange = false }: SaveBlockFormOptions = {},
+  { shouldWidenDayRange = false, conflicts = [] }: SaveBlockFormOptions = {},
 ): AppData {
   const { weekdays, newSubjectName, newChildName } = parseRecord(formOnlySchema, values);
   let nextData = shouldWidenDayRange ? widenDayRange(appData, values, context) : appData;
+  nextData = { ...nextData, timetables: applyResolutions(nextData.timetables, conflicts, context.timestamp) };
   let { subjectId, childId } = values;
 
   if (newSubjectName !== null) {

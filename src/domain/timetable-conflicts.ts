@@ -1,8 +1,8 @@
-import { groupByKey } from './collections';
+import { groupByKey, upsertById } from './collections';
 import { addLocalDays, type LocalDate } from './local-date';
-import { listOccupyingBlocks } from './overlap';
+import { listOccupyingBlocks, type ChildDay } from './overlap';
 import type { AppData, ExcludedDateRange, Timetable } from './schemas';
-import { areRangesOverlapping } from './time';
+import { areRangesOverlapping, type TimeRange } from './time';
 
 /** The smallest change to the other timetable that removes the overlap. */
 type ConflictResolution =
@@ -23,9 +23,13 @@ function chooseResolution({ name, startDate, endDate }: Timetable, otherTimetabl
   return startsEarlier ? { type: 'setEndDate', endDate: addLocalDays(startDate, -1) } : { type: 'deactivate' };
 }
 
-/** The other timetables in `appData` that have a block overlapping one of `timetable`'s on a common date. */
-export function findTimetableConflicts(appData: AppData, timetable: Timetable, today: LocalDate): TimetableConflict[] {
-  const ownBlocks = appData.blocks.filter((block) => block.timetableId === timetable.id);
+/** The other timetables in `appData` that have a block overlapping one of `ownBlocks` on a common date. */
+export function findTimetableConflicts(
+  appData: AppData,
+  timetable: Timetable,
+  ownBlocks: (ChildDay & TimeRange)[],
+  today: LocalDate,
+): TimetableConflict[] {
   const otherData = { ...appData, blocks: appData.blocks.filter((block) => block.timetableId !== timetable.id) };
   const overlappingIds = new Set<string>();
   for (const [childId, childBlocks] of groupByKey(ownBlocks, (block) => block.childId)) {
@@ -40,7 +44,7 @@ export function findTimetableConflicts(appData: AppData, timetable: Timetable, t
     .map((otherTimetable) => ({ otherTimetable, resolution: chooseResolution(timetable, otherTimetable) }));
 }
 
-export function resolveConflict({ otherTimetable, resolution }: TimetableConflict): Timetable {
+function resolveConflict({ otherTimetable, resolution }: TimetableConflict): Timetable {
   switch (resolution.type) {
     case 'excludeDates':
       return { ...otherTimetable, excludedDateRanges: [...otherTimetable.excludedDateRanges, resolution.range] };
@@ -49,4 +53,15 @@ export function resolveConflict({ otherTimetable, resolution }: TimetableConflic
     case 'deactivate':
       return { ...otherTimetable, isActive: false };
   }
+}
+
+export function applyResolutions(
+  timetables: Timetable[],
+  conflicts: TimetableConflict[],
+  updatedAt: string,
+): Timetable[] {
+  return conflicts.reduce(
+    (result, conflict) => upsertById(result, { ...resolveConflict(conflict), updatedAt }),
+    timetables,
+  );
 }

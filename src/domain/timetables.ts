@@ -6,7 +6,7 @@ import { MAX_TIMETABLE_NAME_LENGTH } from './limits';
 import { timetableSchema, type AppData, type Block, type Timetable } from './schemas';
 import { countCodePoints, truncateText } from './text';
 import { isRangeOnStep, MINUTES_PER_HOUR } from './time';
-import { findTimetableConflicts, resolveConflict, type TimetableConflict } from './timetable-conflicts';
+import { applyResolutions, findTimetableConflicts, type TimetableConflict } from './timetable-conflicts';
 import type { UpdateContext } from './update-context';
 import { ValidationError } from './validation-error';
 
@@ -49,20 +49,18 @@ export function reviewTimetable(appData: AppData, input: TimetableInput, context
     throw new ValidationError({ code: 'UNKNOWN_CHILD', params: { id: timetable.defaultChildId } });
   }
 
-  const isOutOfRange = (block: Block): boolean =>
-    block.timetableId === timetable.id &&
-    !(timetable.weekdays.includes(block.weekday) && isWithinDayRange(block, timetable));
-  const isOffStep = (block: Block): boolean =>
-    block.timetableId === timetable.id && !timetable.allowExactTimes && !isRangeOnStep(block);
-  const keptBlocks = appData.blocks.filter((block) => !isOutOfRange(block));
-  const nextData = { ...appData, timetables: upsertById(appData.timetables, timetable), blocks: keptBlocks };
+  const isInRange = (block: Block): boolean =>
+    timetable.weekdays.includes(block.weekday) && isWithinDayRange(block, timetable);
+  const ownBlocks = appData.blocks.filter((block) => block.timetableId === timetable.id);
+  const keptBlocks = ownBlocks.filter(isInRange);
+  const nextData = { ...appData, timetables: upsertById(appData.timetables, timetable) };
   const hasNewRunDates = storedTimetable !== undefined && !hasSameRunDates(storedTimetable, timetable);
 
   return {
     timetable,
-    outOfRangeBlocks: appData.blocks.filter(isOutOfRange),
-    offStepBlocks: keptBlocks.filter(isOffStep),
-    conflicts: hasNewRunDates ? findTimetableConflicts(nextData, timetable, context.today) : [],
+    outOfRangeBlocks: ownBlocks.filter((block) => !isInRange(block)),
+    offStepBlocks: timetable.allowExactTimes ? [] : keptBlocks.filter((block) => !isRangeOnStep(block)),
+    conflicts: hasNewRunDates ? findTimetableConflicts(nextData, timetable, keptBlocks, context.today) : [],
   };
 }
 
@@ -86,10 +84,7 @@ export function saveTimetable(
     throw new ValidationError({ code: 'CONFIRMATION_REQUIRED', params });
   }
 
-  let timetables = upsertById(appData.timetables, timetable);
-  for (const conflict of conflicts) {
-    timetables = upsertById(timetables, { ...resolveConflict(conflict), updatedAt: context.timestamp });
-  }
+  const timetables = applyResolutions(upsertById(appData.timetables, timetable), conflicts, context.timestamp);
   const deletedBlocks = new Set(outOfRangeBlocks);
   const blocks = deletedBlocks.size > 0 ? appData.blocks.filter((block) => !deletedBlocks.has(block)) : appData.blocks;
   return { ...appData, timetables, blocks };

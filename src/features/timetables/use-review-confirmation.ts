@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { getBlockDetails } from '@/domain/block-details';
 import type { Block } from '@/domain/schemas';
 import { compareByStart } from '@/domain/time';
-import type { TimetableConflict } from '@/domain/timetable-conflicts';
 import type { TimetableReview } from '@/domain/timetables';
-import { useToday } from '@/shared/hooks/ClockProvider';
+import { useConflictConfirmation } from '@/shared/hooks/use-conflict-confirmation';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { joinParts } from '@/shared/i18n/join-parts';
 import type { Message } from '@/shared/ui/Banner';
@@ -15,8 +14,8 @@ import { useInitialAppData } from '@/store/store-context';
 /** Returns a function that shows each consequence of a timetable save, and resolves to whether all were accepted. */
 export function useReviewConfirmation(): (review: TimetableReview) => Promise<boolean> {
   const { t } = useTranslation();
-  const { formatDateRange, formatShortDate, formatDayAndTime } = useFormatters();
-  const today = useToday();
+  const { formatDayAndTime } = useFormatters();
+  const confirmConflicts = useConflictConfirmation();
   const appData = useInitialAppData();
   const showDialog = useDialog();
 
@@ -49,31 +48,9 @@ export function useReviewConfirmation(): (review: TimetableReview) => Promise<bo
     };
   }
 
-  function describeResolution({ otherTimetable: { name }, resolution }: TimetableConflict): string {
-    switch (resolution.type) {
-      case 'excludeDates':
-        return t('timetableSettings.excludeDatesMessage', { name, dates: formatDateRange(resolution.range, today) });
-      case 'setEndDate':
-        return t('timetableSettings.setEndDateMessage', { name, date: formatShortDate(resolution.endDate, today) });
-      case 'deactivate':
-        return t('timetableSettings.deactivateMessage', { name });
-    }
-  }
-
-  function createConflictDialog(conflict: TimetableConflict): DialogOptions {
-    return {
-      title: t('timetableSettings.conflictTitle', { name: conflict.otherTimetable.name }),
-      message: describeResolution(conflict),
-      confirmLabel: t(`timetableSettings.${conflict.resolution.type}`),
-    };
-  }
-
   return async ({ offStepBlocks, outOfRangeBlocks, conflicts }) => {
     if (offStepBlocks.length > 0) return showDialog(createOffStepDialog(offStepBlocks));
     if (outOfRangeBlocks.length > 0 && !(await showDialog(createOutOfRangeDialog(outOfRangeBlocks)))) return false;
-    for (const conflict of conflicts) {
-      if (!(await showDialog(createConflictDialog(conflict)))) return false;
-    }
-    return true;
+    return confirmConflicts(conflicts);
   };
 }
