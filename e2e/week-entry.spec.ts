@@ -43,7 +43,7 @@ async function enterSchoolDay(page, weekday, subjectNames) {
     }
     if (periodIndex === PERIODS.length - 1) return saveAndClose(page);
     await tapButton(page, 'Save and add next');
-    await page.getByText(`Saved ${PERIODS[periodIndex].slice(0, 5)}`).waitFor();
+    await getControl(page, 'button', `Start, ${PERIODS[periodIndex].slice(0, 5)}`).waitFor({ state: 'detached' });
   }
 }
 

@@ -16,6 +16,16 @@ function preventScrollAfterLongPress(): void {
   );
 }
 
+/** A browser clicks whatever is under the finger when it lifts, such as the sheet that a long press has opened. */
+function preventClickOnNewSheet(): void {
+  document.addEventListener('touchend', (event) => {
+    const touch = event.changedTouches[0];
+    const element = touch && document.elementFromPoint(touch.clientX, touch.clientY);
+    const sheetPart = element?.closest('[data-testid="backdrop"], [role="dialog"]');
+    if (event.cancelable && sheetPart && !sheetPart.contains(event.target as Node)) event.preventDefault();
+  });
+}
+
 /** react-native-web has no `sendAccessibilityEvent`. This one moves keyboard focus, unless a text field has it. */
 function addAccessibilityFocus(): void {
   AccessibilityInfo.sendAccessibilityEvent = (view) => {
@@ -28,5 +38,6 @@ function addAccessibilityFocus(): void {
 
 export function emulateNativeBehavior(): void {
   preventScrollAfterLongPress();
+  preventClickOnNewSheet();
   addAccessibilityFocus();
 }

@@ -40,7 +40,7 @@ body {
   scrollbar-width: none;
   text-rendering: inherit;
 }
-.phone [tabindex='-1'] {
+.phone :is(input, textarea, [tabindex='-1']) {
   outline: none;
 }
 .phone textarea {

@@ -5,7 +5,7 @@ import { createDatedFamily, WINTER_BREAK } from './steps';
 async function openRowMenu(page) {
   const touch = await startTouch(page.getByTestId('today-row-term-2-15:00'));
   await page.getByRole('dialog').waitFor();
-  await touch.cancelTouch();
+  await touch.endTouch();
 }
 
 export const TODAY_SCENES = {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
-import { useUndoExpiry } from '@/shared/hooks/use-undo-toast';
 import { useTheme } from '@/shared/theme/theme-context';
 import { useLoadStatus } from '@/store/store-context';
 import type { AppRuntime } from './app-runtime';
@@ -8,6 +7,7 @@ import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 import { useAppLifecycle } from './use-app-lifecycle';
+import { useUndoExpiry } from './use-undo-expiry';
 
 function AppContent(): ReactNode {
   const { isDark } = useTheme();

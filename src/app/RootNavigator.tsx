@@ -48,7 +48,7 @@ export function RootNavigator(): ReactNode {
   const theme = { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.background } };
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator
         screenLayout={renderRouteLayout}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}

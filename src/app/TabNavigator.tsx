@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { TimetablesScreen } from '@/features/timetables/TimetablesScreen';
 import { TodayScreen } from '@/features/today/TodayScreen';
@@ -14,6 +14,9 @@ import { Touchable } from '@/shared/ui/Touchable';
 import { FamilyScreen } from './FamilyScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
+
+/** VoiceOver has no trait for `tab`. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ITEMS = [
   { name: 'Today', icon: 'today' },
@@ -39,7 +42,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(`tabs.${name}`)}

@@ -31,7 +31,7 @@ export function usePressedReminder(navigationRef: NavigationContainerRef<RootSta
 export function useSchedulingErrorToast(): void {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const hasSchedulingError = useReminderStatus((status) => status.failedSyncCount > 0);
+  const hasSchedulingError = useReminderStatus((status) => status.hasSchedulingError);
 
   useEffect(() => {
     if (hasSchedulingError)

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, renderApp } from '@test/support/render-app';
+import { openTab, pressButton, renderApp } from '@test/support/render-app';
 
 jest.mock('@/features/settings/SettingsScreen', () => ({
   SettingsScreen: () => {
@@ -11,7 +11,7 @@ beforeEach(async () => {
   // React logs the error that the boundary catches.
   console.error.mockImplementation(() => {});
   await renderApp();
-  await pressControl('tab', 'Settings');
+  await openTab('Settings');
 });
 
 it('shows the error screen when a screen throws', () => {

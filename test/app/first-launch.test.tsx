@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton, pressControl, renderApp } from '@test/support/render-app';
+import { enterText, openTab, pressButton, renderApp } from '@test/support/render-app';
 
 async function addFirstChild() {
   await pressButton('Add child');
@@ -52,7 +52,7 @@ it('returns to Today after adding a child when onboarded is true', async () => {
 it('acceptance 2: a child is selectable in two timetables', async () => {
   await renderApp({ data: { children: [], timetables: [] } });
   await addFirstChild();
-  await pressControl('tab', 'Timetables');
+  await openTab('Timetables');
 
   for (const timetableName of ['A', 'B']) {
     await pressButton('Add timetable');

@@ -4,6 +4,7 @@ import { generateAppData } from '@dev/fixtures/generated';
 import {
   advanceTime,
   openGrid,
+  openTab,
   pressButton,
   pressControl,
   readStored,
@@ -22,7 +23,7 @@ async function chooseReminder() {
 
 async function renderSettings(data, notifierSwitches) {
   const services = await renderApp({ data, configure: ({ notifier }) => Object.assign(notifier, notifierSwitches) });
-  await pressControl('tab', 'Settings');
+  await openTab('Settings');
   return services;
 }
 

@@ -1,10 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/app/App';
 import { createAppRuntime } from '@/app/app-runtime';
-import { MOTION_DURATION_MS } from '@/shared/theme/metrics';
 import { createFakeServices } from '@dev/fakes/fake-services';
 import { createAppDataFixture } from '@dev/fixtures/builders';
 
@@ -13,6 +12,8 @@ setUpTests();
 
 /** A Tuesday. */
 const DEFAULT_NOW = '2027-01-12T08:00:00Z';
+/** Longer than an animation and than a double tap. */
+const EVENT_INTERVAL_MS = 400;
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const SAFE_AREA_METRICS = { frame: { x: 0, y: 0, ...WINDOW }, insets: { top: 47, right: 0, bottom: 34, left: 0 } };
 
@@ -57,7 +58,7 @@ export function readStored(storage, key) {
 export async function dispatchEvent(element, eventName, ...eventData) {
   // The handler's promise is not awaited, since it may be waiting for a dialog.
   await act(async () => void fireEvent(element, eventName, ...eventData));
-  await advanceTime(MOTION_DURATION_MS);
+  await advanceTime(EVENT_INTERVAL_MS);
 }
 
 export function pressControl(role, name) {
@@ -77,7 +78,11 @@ export async function setAppState(state) {
   await advanceTime(0);
 }
 
+export function openTab(name) {
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
+}
+
 export async function openGrid(timetableName = 'Spring term') {
-  await pressControl('tab', 'Timetables');
+  await openTab('Timetables');
   await pressButton(timetableName);
 }

@@ -68,21 +68,19 @@ export function DetailFields({
         error={fieldErrors.location}
         onChangeText={(location) => updateValues({ location })}
       />
-      <>
-        <DisclosureRow
-          icon="bell"
-          label={t('editor.reminder')}
-          value={formatLead(t, values.reminderLeadMin)}
-          isExpanded={expandedRow === 'reminder' && !isPermissionDenied}
-          isDisabled={isPermissionDenied}
-          onToggle={() => toggleRow('reminder')}
-        >
+      <DisclosureRow
+        icon="bell"
+        label={t('editor.reminder')}
+        value={formatLead(t, values.reminderLeadMin)}
+        isExpanded={expandedRow === 'reminder' || isPermissionDenied}
+        isDisabled={isPermissionDenied}
+        onToggle={() => toggleRow('reminder')}
+      >
+        {!isPermissionDenied && (
           <LeadChips leadMin={values.reminderLeadMin} onSelect={(leadMin) => selectLead('reminderLeadMin', leadMin)} />
-        </DisclosureRow>
-        {(isPermissionDenied || hasReminder(values)) && (
-          <ReminderWarnings values={values} shouldScrollIntoView={expandedRow === 'reminder'} />
         )}
-      </>
+        {(isPermissionDenied || values.reminderLeadMin !== null) && <ReminderWarnings values={values} />}
+      </DisclosureRow>
       <DisclosureRow
         icon="car"
         label={t('editor.pickup')}
@@ -114,6 +112,7 @@ export function DetailFields({
             onSelect={(leadMin) => selectLead('pickupLeadMin', leadMin)}
           />
         </Field>
+        {!isPermissionDenied && values.pickupLeadMin !== null && <ReminderWarnings values={values} />}
       </DisclosureRow>
       <TextFieldRow
         icon="note"

@@ -1,10 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BlockFormValues } from '@/domain/block-form';
 import { getById } from '@/domain/collections';
 import { suggestDurations } from '@/domain/suggestions';
-import { getDuration, MIN_BLOCK_DURATION_MIN, MINUTES_PER_DAY, moveRangeStart } from '@/domain/time';
+import {
+  areRangesEqual,
+  getDuration,
+  MIN_BLOCK_DURATION_MIN,
+  MINUTES_PER_DAY,
+  moveRangeStart,
+  type TimeRange,
+} from '@/domain/time';
 import { TimeRangeField } from '@/shared/components/TimeRangeField';
 import { WeekdayChips } from '@/shared/components/WeekdayChips';
 import type { Form } from '@/shared/forms/use-form';
@@ -28,6 +35,15 @@ export function ScheduleFields({
   const timetable = useAppData((appData) => getById(appData.timetables, timetableId));
   const durations = suggestDurations(useTimetableBlocks(timetableId));
   const range = { startMin, endMin };
+  // Midnight can cut a moved range short. The next move then restores the duration from before the cut.
+  const [uncutRange, setUncutRange] = useState(range);
+
+  function changeTime(edge: keyof TimeRange, minute: number): void {
+    if (edge === 'endMin') return updateValues({ endMin: minute });
+    const sourceRange = areRangesEqual(range, moveRangeStart(uncutRange, startMin)) ? uncutRange : range;
+    setUncutRange(sourceRange);
+    updateValues(moveRangeStart(sourceRange, minute));
+  }
 
   return (
     <>
@@ -46,9 +62,7 @@ export function ScheduleFields({
           minDurationMin={MIN_BLOCK_DURATION_MIN}
           allowsAnyMinute={timetable.allowExactTimes}
           error={fieldErrors.endMin}
-          onChange={(edge, minute) =>
-            updateValues(edge === 'startMin' ? moveRangeStart(range, minute) : { endMin: minute })
-          }
+          onChange={changeTime}
         />
         <ChipGroup>
           {durations.map((durationMin) => (

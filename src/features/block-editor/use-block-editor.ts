@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { getBlockDetails } from '@/domain/block-details';
-import { getWidenedDayRange, type BlockFormValues } from '@/domain/block-form';
+import { findDatedConflicts, getWidenedDayRange, type BlockFormValues } from '@/domain/block-form';
 import type { SkipInput } from '@/domain/blocks';
 import { getById } from '@/domain/collections';
 import { createNextDraft } from '@/domain/drafts';
+import type { TimetableConflict } from '@/domain/timetable-conflicts';
 import { hasValidationCode } from '@/domain/validation-error';
 import { useForm, type Form } from '@/shared/forms/use-form';
 import { useToday } from '@/shared/hooks/ClockProvider';
+import { useConflictConfirmation } from '@/shared/hooks/use-conflict-confirmation';
 import { useUndoToast } from '@/shared/hooks/use-undo-toast';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import type { RootScreenProps } from '@/shared/navigation';
@@ -22,6 +24,8 @@ interface BlockEditor {
   saveAndClose(): void;
   saveAndAddNext(): void;
   saveAndSkip(input: SkipInput): void;
+  /** Defined while the form shows an overlap that changing another timetable's dates would remove. */
+  saveAndResolve: (() => void) | undefined;
   deleteBlock(): void;
 }
 
@@ -32,6 +36,7 @@ export function useBlockEditor({ navigation, route: { params } }: RootScreenProp
   const { showToast } = useToast();
   const showUndoToast = useUndoToast();
   const showDialog = useDialog();
+  const confirmConflicts = useConflictConfirmation();
   const today = useToday();
   const initialData = useInitialAppData();
   const form = useForm(() =>
@@ -52,13 +57,13 @@ export function useBlockEditor({ navigation, route: { params } }: RootScreenProp
   }
 
   /** Resolves to false when the times are outside the day and the user declines to widen it. */
-  async function saveValues(): Promise<boolean> {
+  async function saveValues(conflicts?: TimetableConflict[]): Promise<boolean> {
     try {
-      await actions.saveBlockForm(values);
+      await actions.saveBlockForm(values, { conflicts });
     } catch (error) {
       if (!hasValidationCode(error, 'OUT_OF_RANGE')) throw error;
       if (!(await confirmWidening())) return false;
-      await actions.saveBlockForm(values, { shouldWidenDayRange: true });
+      await actions.saveBlockForm(values, { conflicts, shouldWidenDayRange: true });
     }
     return true;
   }
@@ -69,7 +74,7 @@ export function useBlockEditor({ navigation, route: { params } }: RootScreenProp
 
   const saveAndAddNext = form.createSubmitHandler(async () => {
     if (!(await saveValues())) return;
-    showToast({ text: t('editor.saved', { timeRange: formatTimeRange(values) }) });
+    showToast({ text: t('editor.saved', { timeRange: formatTimeRange(values) }), isBrief: true });
     const { appData } = appStore.getState();
     const draft = createNextDraft(appData, getById(appData.blocks, values.id), today);
     if (!draft) return sheet.closeSheet();
@@ -83,10 +88,15 @@ export function useBlockEditor({ navigation, route: { params } }: RootScreenProp
     sheet.closeSheet();
   });
 
+  const datedConflicts = form.formError ? findDatedConflicts(appStore.getState().appData, values, today) : [];
+  const saveAndResolve = form.createSubmitHandler(async () => {
+    if ((await confirmConflicts(datedConflicts)) && (await saveValues(datedConflicts))) sheet.closeSheet();
+  });
+
   const deleteBlock = form.createSubmitHandler(async () => {
     const { block, child, subject } = getBlockDetails(initialData, getById(initialData.blocks, values.id));
     const isConfirmed = await showDialog({
-      title: t('common.deleteTitle', { name: subject.name }),
+      title: t('editor.deleteTitle', { name: subject.name }),
       message: t('editor.deleteMessage', { childName: child.name, dayAndTime: formatDayAndTime(block, 'wide') }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
@@ -97,5 +107,13 @@ export function useBlockEditor({ navigation, route: { params } }: RootScreenProp
     sheet.closeSheet();
   });
 
-  return { form, sheet, saveAndClose, saveAndAddNext, saveAndSkip, deleteBlock };
+  return {
+    form,
+    sheet,
+    saveAndClose,
+    saveAndAddNext,
+    saveAndSkip,
+    saveAndResolve: datedConflicts.length > 0 ? saveAndResolve : undefined,
+    deleteBlock,
+  };
 }

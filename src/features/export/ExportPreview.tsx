@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { ExportLayout } from '@/domain/export/export-layout';
 import { useTheme } from '@/shared/theme/theme-context';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { Text } from '@/shared/ui/Text';
 import { ExportSheet } from './ExportSheet';
 import { getZoomBounds, type ZoomBounds } from './zoom-geometry';
@@ -32,7 +31,7 @@ export function ExportPreview({ layout, description }: { layout: ExportLayout; d
           <Text
             variant="caption"
             color="textSecondary"
-            maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+            isScaleCapped
             style={[styles.caption, { top: (bounds.viewportSize.height + bounds.sheetSize.height) / 2 }]}
           >
             {t(layout.blocks.length > 0 ? 'exportSheet.caption' : 'exportSheet.blankCaption')}

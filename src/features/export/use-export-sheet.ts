@@ -37,7 +37,8 @@ export function useExportSheet(timetableId: string, initialChildId: string | nul
   const child = findById(childOptions, requestedChildId);
   const childId = child?.id ?? null;
 
-  const title = isWholeFamily ? t('exportSheet.familyTitle') : timetable.name;
+  const combinedTitle = child ? t('timetables.defaultName', { name: child.name }) : t('exportSheet.familyTitle');
+  const title = isWholeFamily ? combinedTitle : timetable.name;
   const content = selectExportContent(appData, timetables, childId);
   const formatPickup = (name: string): string => t('exportSheet.pickup', { name });
   const descriptionParts = [

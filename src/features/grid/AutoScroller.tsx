@@ -4,7 +4,10 @@ import { clampValue } from '@/domain/time';
 import type { DragControls, DragSession } from './use-block-drag';
 import type { GridScroll } from './use-grid-scroll';
 
-const EDGE_ZONE_HEIGHT = 48;
+/** Small, since the grid opens with its first block near the top and the finger can go on into the header. */
+const TOP_ZONE_HEIGHT = 12;
+/** Also the depth at which either zone reaches full speed. */
+const BOTTOM_ZONE_HEIGHT = 48;
 /** A resting finger moves less than this. */
 const MIN_TRAVEL = 8;
 /** In points per millisecond. */
@@ -16,8 +19,8 @@ const MAX_AUTO_SCROLL_SPEED = 0.4;
  */
 function getAutoScrollVelocity(viewportY: number, travelY: number, visibleHeight: number): number {
   'worklet';
-  const zoneDepth = travelY < 0 ? EDGE_ZONE_HEIGHT - viewportY : viewportY - (visibleHeight - EDGE_ZONE_HEIGHT);
-  const speedFraction = clampValue(Math.min(zoneDepth, Math.abs(travelY) - MIN_TRAVEL) / EDGE_ZONE_HEIGHT, 0, 1);
+  const zoneDepth = travelY < 0 ? TOP_ZONE_HEIGHT - viewportY : viewportY - (visibleHeight - BOTTOM_ZONE_HEIGHT);
+  const speedFraction = clampValue(Math.min(zoneDepth, Math.abs(travelY) - MIN_TRAVEL) / BOTTOM_ZONE_HEIGHT, 0, 1);
   return speedFraction === 0 ? 0 : Math.sign(travelY) * speedFraction * MAX_AUTO_SCROLL_SPEED;
 }
 

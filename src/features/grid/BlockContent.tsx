@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import type { BlockDetails } from '@/domain/block-details';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
-import { useTheme } from '@/shared/theme/theme-context';
-import { FONTS, MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
+import { useCappedFontScale, useTheme } from '@/shared/theme/theme-context';
+import { FONTS } from '@/shared/theme/typography';
 import { layOutBlockText, type BlockTextLayout } from './block-text';
 
 function getTextPosition(layout: BlockTextLayout, width: number, height: number): TextStyle {
@@ -24,6 +24,7 @@ interface BlockContentProps extends BlockDetails {
 export function BlockContent({ block, child, subject, width, height, sharesColumn }: BlockContentProps): ReactNode {
   const { formatTime } = useFormatters();
   const { childColors, subjectTexts } = useTheme();
+  const fontScale = useCappedFontScale();
   const layout = layOutBlockText({
     subjectName: subject.name,
     startTime: formatTime(block.startMin),
@@ -31,7 +32,7 @@ export function BlockContent({ block, child, subject, width, height, sharesColum
     location: block.location,
     width,
     height,
-    fontScale: Math.min(PixelRatio.getFontScale(), MAX_FIXED_LAYOUT_FONT_SCALE),
+    fontScale,
   });
   const { titleLines, detailLines } = layout;
   const titleStyle = {

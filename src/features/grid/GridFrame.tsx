@@ -5,7 +5,6 @@ import Svg, { Path } from 'react-native-svg';
 import { listSteps, MINUTES_PER_HOUR, STEP_MIN } from '@/domain/time';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { useTheme } from '@/shared/theme/theme-context';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { Text } from '@/shared/ui/Text';
 import { CONTENT_PADDING, getMinuteY, GUTTER_WIDTH, type GridGeometry } from './grid-geometry';
 import type { GridScroll } from './use-grid-scroll';
@@ -13,13 +12,13 @@ import type { GridScroll } from './use-grid-scroll';
 function GridLines({ geometry: { dayRange, columns, width } }: { geometry: GridGeometry }): ReactNode {
   const { colors } = useTheme();
   const bottomY = getMinuteY(dayRange.endMin, dayRange);
-  const drawRows = (minutes: number[]): string =>
+  const createRowPath = (minutes: number[]): string =>
     minutes.map((minute) => `M${GUTTER_WIDTH} ${getMinuteY(minute, dayRange)}H${width}`).join('');
-  const hourPath = drawRows([dayRange.startMin, ...listSteps(dayRange, MINUTES_PER_HOUR), dayRange.endMin]);
+  const hourPath = createRowPath([dayRange.startMin, ...listSteps(dayRange, MINUTES_PER_HOUR), dayRange.endMin]);
   const columnPath = columns.map((column) => `M${column.left} 0V${bottomY}`).join('');
   return (
     <Svg aria-hidden width={width} height={bottomY + 1}>
-      <Path d={drawRows(listSteps(dayRange, STEP_MIN))} stroke={colors.tick} />
+      <Path d={createRowPath(listSteps(dayRange, STEP_MIN))} stroke={colors.tick} />
       <Path d={hourPath + columnPath} stroke={colors.border} />
     </Svg>
   );
@@ -35,9 +34,9 @@ function HourLabels({ geometry: { dayRange } }: { geometry: GridGeometry }): Rea
         return (
           <Text
             key={minute}
-            variant="small"
+            variant="hour"
             color="textSecondary"
-            maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+            isScaleCapped
             style={[styles.hourLabel, { top: getMinuteY(minute, dayRange) }]}
           >
             {!use24h && startsPeriod ? `${formatHour(minute)}\n${formatPeriod(minute)}` : formatHour(minute)}
@@ -79,6 +78,7 @@ export function GridFrame({
     <Animated.ScrollView
       ref={scrollViewRef}
       testID="grid-scroll-view"
+      // Lets a hardware keyboard scroll a grid that has no blocks.
       tabIndex={0}
       onScroll={handleScroll}
       onLayout={(event) => viewportHeight.set(event.nativeEvent.layout.height)}
@@ -94,5 +94,5 @@ export function GridFrame({
 
 const styles = StyleSheet.create({
   gutter: { position: 'absolute', top: 0, bottom: 0, width: GUTTER_WIDTH },
-  hourLabel: { position: 'absolute', right: 6, marginTop: -7, fontSize: 12, textAlign: 'right' },
+  hourLabel: { position: 'absolute', right: 6, marginTop: -7, textAlign: 'right' },
 });

@@ -1,5 +1,6 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { findById, getById } from '@/domain/collections';
 import { createDraftAtMinute, createDraftInFreeHour } from '@/domain/drafts';
 import type { ChildDay } from '@/domain/overlap';
@@ -7,12 +8,15 @@ import { sortWeekdays, type Weekday } from '@/domain/weekdays';
 import { ChildFilter } from '@/shared/components/ChildFilter';
 import { useToday } from '@/shared/hooks/ClockProvider';
 import type { RootScreenProps } from '@/shared/navigation';
+import { SCREEN_PADDING } from '@/shared/theme/metrics';
+import { Banner } from '@/shared/ui/Banner';
 import { IconButton } from '@/shared/ui/IconButton';
 import { StackScreen } from '@/shared/ui/Screen';
 import { useAppData, useStores, useTimetableBlocks } from '@/store/store-context';
 import { AddBar } from './AddBar';
 import { SelectionBar } from './SelectionBar';
 import { TimetableGrid } from './TimetableGrid';
+import { useChildFilter } from './use-child-filter';
 
 export function GridScreen({ navigation, route }: RootScreenProps<'Grid'>): ReactNode {
   const { timetableId } = route.params;
@@ -22,14 +26,12 @@ export function GridScreen({ navigation, route }: RootScreenProps<'Grid'>): Reac
   const timetable = useAppData((appData) => getById(appData.timetables, timetableId));
   const children = useAppData((appData) => appData.children);
   const blocks = useTimetableBlocks(timetableId);
-  const [filterChildId, setFilterChildId] = useState<string | null>(null);
+  const { filterChildId, setFilterChildId, visibleBlocks } = useChildFilter(blocks);
   const [selectedBlockId, setSelectedBlockId] = useState<string | null>(null);
 
-  // The filter chip responds first; the blocks follow in an interruptible render.
-  const visibleChildId = useDeferredValue(filterChildId);
-  const visibleBlocks = visibleChildId === null ? blocks : blocks.filter((block) => block.childId === visibleChildId);
   const selectedBlock = findById(visibleBlocks, selectedBlockId);
   const editBlock = (blockId: string): void => navigation.navigate('BlockEditor', { blockId });
+  const openSettings = (): void => navigation.navigate('TimetableSettings', { timetableId });
 
   function getDraftDay(weekday: Weekday): ChildDay {
     return { timetableId, weekday, childId: filterChildId ?? timetable.defaultChildId ?? children[0]?.id ?? '' };
@@ -39,6 +41,11 @@ export function GridScreen({ navigation, route }: RootScreenProps<'Grid'>): Reac
     if (selectedBlock) return setSelectedBlockId(null);
     const draft = createDraftAtMinute(appStore.getState().appData, getDraftDay(weekday), minute, today);
     navigation.navigate('BlockEditor', { draft });
+  }
+
+  function changeFilter(childId: string | null): void {
+    setFilterChildId(childId);
+    setSelectedBlockId(null);
   }
 
   function addBlock(): void {
@@ -57,22 +64,27 @@ export function GridScreen({ navigation, route }: RootScreenProps<'Grid'>): Reac
             label={t('common.export')}
             onPress={() => navigation.navigate('Export', { timetableId, childId: filterChildId ?? undefined })}
           />
-          <IconButton
-            icon="tune"
-            label={t('timetableSettings.title')}
-            onPress={() => navigation.navigate('TimetableSettings', { timetableId })}
-          />
+          <IconButton icon="tune" label={t('timetableSettings.title')} onPress={openSettings} />
         </>
       }
       floatingControls={
         selectedBlock ? (
           <SelectionBar block={selectedBlock} onEdit={() => editBlock(selectedBlock.id)} />
         ) : (
-          <AddBar blockCount={blocks.length} onAdd={addBlock} />
+          <AddBar blockCount={visibleBlocks.length} onAdd={addBlock} />
         )
       }
     >
-      {children.length > 0 && <ChildFilter options={children} selectedId={filterChildId} onSelect={setFilterChildId} />}
+      {!timetable.isActive && (
+        <View style={styles.banner}>
+          <Banner
+            variant="warning"
+            text={t('grid.notInUse')}
+            action={{ label: t('grid.changeUse'), onPress: openSettings }}
+          />
+        </View>
+      )}
+      {children.length > 0 && <ChildFilter options={children} selectedId={filterChildId} onSelect={changeFilter} />}
       <TimetableGrid
         timetable={timetable}
         blocks={visibleBlocks}
@@ -84,3 +96,7 @@ export function GridScreen({ navigation, route }: RootScreenProps<'Grid'>): Reac
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+});

@@ -8,7 +8,6 @@ import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { joinParts } from '@/shared/i18n/join-parts';
 import { FLOATING_SHADOW, MAX_CONTENT_WIDTH } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { Button } from '@/shared/ui/Button';
 import { Text } from '@/shared/ui/Text';
 import { useAppData } from '@/store/store-context';
@@ -30,12 +29,7 @@ export function SelectionBar({ block, onEdit }: { block: Block; onEdit: () => vo
           </Text>
           <ChildLabel child={child} />
         </View>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={3}
-          maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
-        >
+        <Text variant="caption" color="textSecondary" numberOfLines={3} isScaleCapped>
           {joinParts([formatDayAndTime(block, 'abbreviated'), block.location, pickupText, block.note], ' · ')}
         </Text>
       </View>

@@ -7,7 +7,6 @@ import { useToday } from '@/shared/hooks/ClockProvider';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { MIN_TOUCH_SIZE } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { GUTTER_WIDTH, type Column } from './grid-geometry';
@@ -41,7 +40,7 @@ export function WeekdayHeader({ columns, widenedWeekday, onWiden }: WeekdayHeade
               variant={isToday ? 'label' : 'caption'}
               color={isToday ? 'accentText' : 'textSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+              isScaleCapped
             >
               {formatWeekday(weekday, isWidened ? 'wide' : 'abbreviated')}
             </Text>

@@ -72,7 +72,9 @@ function fillTextArea(input: BlockTextInput, metrics: Metrics, maxWidth: number,
   const detailFont: FontSpec = { size: metrics.detailSize, weight: 'regular' };
   const titleLines = fitLines(subjectName, maxWidth, lineCount, { size: metrics.titleSize, weight: 'bold' });
   const detailLineCount = lineCount - titleLines.length;
-  const detailLines = [startTime, childName ?? ''].filter((line) => line && measureText(line, detailFont) <= maxWidth);
+  const fitsLine = (line: string): boolean => line !== '' && measureText(line, detailFont) <= maxWidth;
+  const timeLine = fitsLine(startTime) ? startTime : startTime.replace(/[^\d:]/g, '');
+  const detailLines = [timeLine, childName ?? ''].filter(fitsLine);
   if (location !== null && width >= COMPACT_WIDTH && detailLines.length < detailLineCount) {
     detailLines.push(...fitLines(location, maxWidth, detailLineCount - detailLines.length, detailFont));
   }

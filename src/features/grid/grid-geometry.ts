@@ -13,6 +13,8 @@ export const CONTENT_PADDING = MIN_TOUCH_SIZE;
 export const BOTTOM_CONTROLS_HEIGHT = 84;
 const RIGHT_MARGIN = 4;
 const BLOCK_GAP = 1;
+/** Keeps the days apart where three or more lanes would look like one run of strips. */
+const CROWDED_COLUMN_MARGIN = 2;
 const WIDENED_COLUMN_WEIGHT = 4;
 
 export interface Column {
@@ -76,13 +78,13 @@ export function layOutBlocks(
 ): PositionedBlock[] {
   const blocksByWeekday = groupByKey(blocks, (block) => block.weekday);
   return columns.flatMap((column) =>
-    assignLanes(blocksByWeekday.get(column.weekday) ?? [], childIds).map(({ block, laneIndex, laneCount }) => ({
-      block,
-      ...getVerticalFrame(block, dayRange),
-      left: column.left + (laneIndex * column.width) / laneCount + BLOCK_GAP / 2,
-      width: column.width / laneCount - BLOCK_GAP,
-      sharesColumn: laneCount > 1,
-    })),
+    assignLanes(blocksByWeekday.get(column.weekday) ?? [], childIds).map(({ block, laneIndex, laneCount }) => {
+      const sharesColumn = laneCount > 1;
+      const margin = laneCount > 2 ? CROWDED_COLUMN_MARGIN : 0;
+      const laneWidth = (column.width - 2 * margin) / laneCount;
+      const left = column.left + margin + laneIndex * laneWidth + BLOCK_GAP / 2;
+      return { block, ...getVerticalFrame(block, dayRange), left, width: laneWidth - BLOCK_GAP, sharesColumn };
+    }),
   );
 }
 

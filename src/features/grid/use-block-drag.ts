@@ -59,7 +59,7 @@ export function useBlockDrag(
   const session = useSharedValue<DragSession | null>(null);
   const [previewRange, setPreviewRange] = useState<TimeRange | null>(null);
   const [dropCount, setDropCount] = useState(0);
-  const [throttlePreview] = useState(() => throttle(setPreviewRange, PREVIEW_INTERVAL_MS));
+  const [setPreviewRangeThrottled] = useState(() => throttle(setPreviewRange, PREVIEW_INTERVAL_MS));
 
   const handleStart = (origin: BlockRange): void => {
     onStart(origin.id);
@@ -68,11 +68,11 @@ export function useBlockDrag(
 
   const handleStep = (range: TimeRange): void => {
     haptics.triggerStep();
-    throttlePreview(range);
+    setPreviewRangeThrottled(range);
   };
 
   const handleDrop = async (origin: BlockRange, range: TimeRange): Promise<void> => {
-    throttlePreview.flush();
+    setPreviewRangeThrottled.flush();
     await changeRange(origin, range);
     setPreviewRange(null);
     setDropCount((count) => count + 1);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RootScreenProps } from '@/shared/navigation';
 import { Card } from '@/shared/ui/Card';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -11,6 +12,7 @@ import { APP_VERSION } from './app-version';
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
     <StackScreen title={t('about.title')}>
       <ScreenScrollView>
@@ -30,6 +32,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode
         <Card>
           <ListRow label={t('about.licenses')} onPress={() => navigation.navigate('Licenses')} />
         </Card>
+        <View style={{ height: insets.bottom }} />
       </ScreenScrollView>
     </StackScreen>
   );

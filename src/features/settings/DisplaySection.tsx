@@ -12,7 +12,7 @@ import { Section } from './Section';
 function SegmentedRow<Value>(props: ComponentProps<typeof SegmentedControl<Value>>): ReactNode {
   return (
     <View style={styles.row}>
-      <Text>{props.label}</Text>
+      <Text style={styles.label}>{props.label}</Text>
       <SegmentedControl {...props} />
     </View>
   );
@@ -47,6 +47,7 @@ export function DisplaySection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  label: { paddingVertical: 8 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

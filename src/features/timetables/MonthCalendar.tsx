@@ -13,7 +13,6 @@ import { DAYS_PER_WEEK, sortWeekdays, WEEKDAYS } from '@/domain/weekdays';
 import { useToday } from '@/shared/hooks/ClockProvider';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { MIN_TOUCH_SIZE } from '@/shared/theme/metrics';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { IconButton } from '@/shared/ui/IconButton';
 import { NumberCell, type NumberCellVariant } from '@/shared/ui/NumberCell';
 import { Text } from '@/shared/ui/Text';
@@ -45,6 +44,7 @@ export function MonthCalendar({ range, field, onSelect }: MonthCalendarProps): R
   );
 
   function getVariant(date: LocalDate): NumberCellVariant {
+    if (date === startDate || date === endDate) return 'highlighted';
     if (startDate !== null && endDate !== null && startDate < date && date < endDate) return 'highlighted';
     return date === today ? 'accent' : 'normal';
   }
@@ -68,13 +68,7 @@ export function MonthCalendar({ range, field, onSelect }: MonthCalendarProps): R
       </View>
       <View aria-hidden style={styles.row}>
         {sortWeekdays(WEEKDAYS, weekStart).map((weekday) => (
-          <Text
-            key={weekday}
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
-            style={styles.centered}
-          >
+          <Text key={weekday} variant="caption" color="textSecondary" isScaleCapped style={styles.centered}>
             {formatWeekday(weekday, 'abbreviated')}
           </Text>
         ))}
@@ -88,7 +82,7 @@ export function MonthCalendar({ range, field, onSelect }: MonthCalendarProps): R
                 text={String(getDayOfMonth(date))}
                 aria-label={formatDate(date, 'yearMonthDay')}
                 variant={getVariant(date)}
-                isSelected={date === startDate || date === endDate}
+                isSelected={range[field] !== null && (date === startDate || date === endDate)}
                 onPress={() => onSelect(date)}
                 style={styles.cell}
               />

@@ -22,10 +22,10 @@ const EXAMPLE_EXACT_TIME_MIN = 8 * MINUTES_PER_HOUR + 55;
 
 function useDatesSummary({ startDate, endDate, excludedDateRanges }: TimetableInput): string {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
+  const { formatDateRange, formatShortDate } = useFormatters();
   const today = useToday();
-  if (startDate !== null && (startDate > today || endDate === null))
-    return t('dates.from', { date: formatShortDate(startDate, today) });
+  if (startDate !== null && endDate !== null) return formatDateRange({ startDate, endDate }, today);
+  if (startDate !== null) return t('dates.from', { date: formatShortDate(startDate, today) });
   if (endDate !== null) return t('dates.until', { date: formatShortDate(endDate, today) });
   return excludedDateRanges.length > 0
     ? t('dates.rangeCount', { count: excludedDateRanges.length })

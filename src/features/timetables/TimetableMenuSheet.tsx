@@ -36,7 +36,7 @@ export function TimetableMenuSheet({ navigation, route }: RootScreenProps<'Timet
 
   async function deleteTimetable(): Promise<void> {
     const isConfirmed = await showDialog({
-      title: t('common.deleteTitle', { name }),
+      title: t('timetables.deleteTitle', { name }),
       message: blockCount > 0 ? t('timetables.deleteMessage', { count: blockCount }) : t('common.deleteUnusedMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,

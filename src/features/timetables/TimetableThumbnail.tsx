@@ -18,7 +18,7 @@ const STROKE_WIDTH = 2;
 /** Keeps a timetable with one class from drawing it at full height. */
 const MIN_SPAN_MIN = 4 * MINUTES_PER_HOUR;
 
-function drawRectangle(x: number, y: number, width: number, height: number): string {
+function createRectanglePath(x: number, y: number, width: number, height: number): string {
   const inset = (STROKE_WIDTH + GAP) / 2;
   const innerWidth = Math.max(0, width - 2 * inset);
   const innerHeight = Math.max(0, height - 2 * inset);
@@ -39,12 +39,12 @@ export function TimetableThumbnail({ timetable, blocks }: { timetable: Timetable
   const shapes = sortWeekdays(timetable.weekdays, weekStart).flatMap((weekday, columnIndex) => {
     const columnX = columnIndex * columnWidth;
     if (blocks.length === 0)
-      return { fill: colors.cardSurface, path: drawRectangle(columnX, 0, columnWidth, CONTENT_SIZE) };
+      return { fill: colors.cardSurface, path: createRectanglePath(columnX, 0, columnWidth, CONTENT_SIZE) };
     const dayBlocks = blocks.filter((block) => block.weekday === weekday);
     return assignLanes(dayBlocks, childIds).map(({ block, laneIndex, laneCount }) => {
       const width = columnWidth / laneCount;
       const y = (block.startMin - startMin) * minuteHeight;
-      const path = drawRectangle(columnX + laneIndex * width, y, width, getDuration(block) * minuteHeight);
+      const path = createRectanglePath(columnX + laneIndex * width, y, width, getDuration(block) * minuteHeight);
       return { fill: subjectFills[getById(subjects, block.subjectId).colorKey], path };
     });
   });

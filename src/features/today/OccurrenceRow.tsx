@@ -1,13 +1,12 @@
 import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { BlockDetails } from '@/domain/block-details';
 import type { OccurrenceStatus } from '@/domain/occurrences';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { joinParts } from '@/shared/i18n/join-parts';
 import { MIN_TOUCH_SIZE, RADII } from '@/shared/theme/metrics';
-import { useTheme } from '@/shared/theme/theme-context';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
+import { useCappedFontScale, useTheme } from '@/shared/theme/theme-context';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 import { CompactContent, FullContent } from './OccurrenceContent';
@@ -16,7 +15,7 @@ const TIME_COLUMN_WIDTHS = { twentyFourHour: 56, twelveHour: 78 };
 
 export function useTimeColumnWidth(): number {
   const { use24h } = useFormatters();
-  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FIXED_LAYOUT_FONT_SCALE);
+  const fontScale = useCappedFontScale();
   return fontScale * (use24h ? TIME_COLUMN_WIDTHS.twentyFourHour : TIME_COLUMN_WIDTHS.twelveHour);
 }
 
@@ -91,14 +90,10 @@ export const OccurrenceRow = memo(function OccurrenceRow({
       style={styles.row}
     >
       <View style={[isCompact ? styles.compactTimes : styles.times, { width: timeColumnWidth }]}>
-        <Text
-          variant={isCompact ? 'label' : 'chip'}
-          color={isCompact ? 'textSecondary' : startColor}
-          maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
-        >
+        <Text variant={isCompact ? 'label' : 'chip'} color={isCompact ? 'textSecondary' : startColor} isScaleCapped>
           {formatTime(block.startMin)}
         </Text>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+        <Text variant="caption" color="textSecondary" isScaleCapped>
           {formatTime(block.endMin)}
         </Text>
       </View>

@@ -5,7 +5,6 @@ import { findById } from '@/domain/collections';
 import { addLocalDays, getWeekday, type LocalDate } from '@/domain/local-date';
 import { ChildFilter } from '@/shared/components/ChildFilter';
 import { useToday } from '@/shared/hooks/ClockProvider';
-import { useAppStateListener } from '@/shared/hooks/use-app-state-listener';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import type { TabScreenProps } from '@/shared/navigation';
 import { MAX_CONTENT_WIDTH } from '@/shared/theme/metrics';
@@ -14,6 +13,7 @@ import { Chip } from '@/shared/ui/Chip';
 import { TabScreen } from '@/shared/ui/Screen';
 import { useAppData } from '@/store/store-context';
 import { DaySchedule } from './DaySchedule';
+import { useReturnListener } from './use-return-listener';
 import { WeekStrip } from './WeekStrip';
 import { WelcomeCard } from './WelcomeCard';
 
@@ -43,7 +43,10 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
   function selectDate(nextDate: LocalDate): void {
     navigation.setParams({ date: nextDate === today ? undefined : nextDate, highlight: undefined });
   }
-  useAppStateListener('background', () => selectDate(today));
+  useReturnListener((leftAtMs) => {
+    const isOpenedByNotification = (route.params?.highlight?.pressedAtMs ?? 0) > leftAtMs;
+    if (!isOpenedByNotification) selectDate(today);
+  });
 
   if (children.length === 0) {
     return (

@@ -14,7 +14,7 @@ export function ChildChips({ options, selectedId, onSelect }: ChildChipsProps): 
     <Chip
       key={child.id}
       label={child.name}
-      leading={<ColorDot colorKey={child.colorKey} />}
+      leading={<ColorDot colorKey={child.colorKey} hasRing={child.id === selectedId} />}
       isSelected={child.id === selectedId}
       onPress={() => onSelect(child.id)}
     />

@@ -35,7 +35,7 @@ export function ReminderBanners({ counts }: { counts?: ReminderCounts }): ReactN
       {requestedCount > scheduledCount && (
         <Banner variant="warning" text={t('reminders.overLimit', { requestedCount, scheduledCount })} />
       )}
-      {status.failedSyncCount > 0 && (
+      {status.hasSchedulingError && (
         <Banner
           variant="warning"
           text={t('reminders.schedulingFailed')}

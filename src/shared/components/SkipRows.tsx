@@ -13,11 +13,12 @@ interface SkipRowsProps {
   appData: AppData;
   blockId: string;
   date: LocalDate;
+  isDisabled?: boolean;
   onSelect: (input: SkipInput) => void;
 }
 
 /** Offers to skip or restore one occurrence, and all of the same child's occurrences on `date`. */
-export function SkipRows({ appData, blockId, date, onSelect }: SkipRowsProps): ReactNode {
+export function SkipRows({ appData, blockId, date, isDisabled, onSelect }: SkipRowsProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const today = useToday();
@@ -38,6 +39,7 @@ export function SkipRows({ appData, blockId, date, onSelect }: SkipRowsProps): R
         icon={icon}
         label={t(isSkipped ? 'skip.restoreOne' : 'skip.skipOne', params)}
         trailing={null}
+        isDisabled={isDisabled}
         onPress={() => selectOccurrences([occurrence])}
       />
       {similarOccurrences.length > 1 && (
@@ -45,6 +47,7 @@ export function SkipRows({ appData, blockId, date, onSelect }: SkipRowsProps): R
           icon={icon}
           label={t(isSkipped ? 'skip.restoreAll' : 'skip.skipAll', params)}
           trailing={null}
+          isDisabled={isDisabled}
           onPress={() => selectOccurrences(similarOccurrences)}
         />
       )}

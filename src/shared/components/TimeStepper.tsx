@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { STEP_MIN } from '@/domain/time';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import { HEIGHTS, RADII } from '@/shared/theme/metrics';
-import { useTheme } from '@/shared/theme/theme-context';
+import { useFontScale, useTheme } from '@/shared/theme/theme-context';
 import { Field } from '@/shared/ui/Field';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
@@ -33,10 +33,11 @@ export function TimeStepper({
   onTogglePicker,
 }: TimeStepperProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatTime, use24h } = useFormatters();
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   return (
-    <Field label={label} style={[styles.field, { flexBasis: MIN_WIDTH * PixelRatio.getFontScale() }]}>
+    <Field label={label} style={[styles.field, { flexBasis: MIN_WIDTH * fontScale }]}>
       <View style={[styles.box, { backgroundColor: isPickerOpen ? colors.accentSurface : colors.fieldSurface }]}>
         <IconButton
           icon="remove"
@@ -51,7 +52,12 @@ export function TimeStepper({
           onPress={onTogglePicker}
           style={styles.value}
         >
-          <Text variant="title" color={isPickerOpen ? 'accentText' : 'text'} style={styles.valueText}>
+          <Text
+            variant={use24h ? 'title' : 'chip'}
+            numberOfLines={1}
+            color={isPickerOpen ? 'accentText' : 'text'}
+            style={styles.valueText}
+          >
             {formatTime(minute)}
           </Text>
         </Touchable>
@@ -71,5 +77,12 @@ const styles = StyleSheet.create({
   field: { flexGrow: 1, flexShrink: 1 },
   box: { flexDirection: 'row', alignItems: 'center', marginTop: 2, borderRadius: RADII.field },
   value: { flex: 1, minHeight: HEIGHTS.field, justifyContent: 'center' },
-  valueText: { textAlign: 'center', letterSpacing: -0.3 },
+  // On a small phone, a 12-hour time needs the empty edges of the two buttons.
+  valueText: {
+    maxWidth: '150%',
+    marginHorizontal: -12,
+    textAlign: 'center',
+    letterSpacing: -0.3,
+    pointerEvents: 'none',
+  },
 });

@@ -1,7 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ValidationError } from '@/domain/validation-error';
+import { ValidationError, type ValidationCode, type ValidationIssue } from '@/domain/validation-error';
 import { useExclusiveTask } from '@/shared/hooks/use-exclusive-task';
 import { useFormatters } from '@/shared/i18n/FormattersProvider';
 import type { Message } from '@/shared/ui/Banner';
@@ -21,6 +21,26 @@ export interface Form<Values> {
   createSubmitHandler<Args extends unknown[]>(task: (...args: Args) => Promise<void>): (...args: Args) => void;
 }
 
+interface Failure<Values> {
+  error: unknown;
+  submittedValues: Values;
+}
+
+/** No other field can fix these. Any edit clears the rest. */
+const SINGLE_FIELD_CODES: ValidationCode[] = ['REQUIRED', 'TOO_LONG', 'DUPLICATE_SUBJECT', 'NO_WEEKDAY'];
+
+function listCurrentFieldIssues<Values extends object>(
+  { error, submittedValues }: Failure<Values>,
+  values: Values,
+): ValidationIssue[] {
+  if (!(error instanceof ValidationError)) return [];
+  return error.issues.filter(({ code, field = '' }) => {
+    const isFieldUnchanged =
+      field in values && values[field as keyof Values] === submittedValues[field as keyof Values];
+    return isFieldUnchanged && (values === submittedValues || SINGLE_FIELD_CODES.includes(code));
+  });
+}
+
 /** Holds a form's values. The domain validates them when they are submitted. */
 export function useForm<Values extends object>(createInitialValues: () => Values): Form<Values> {
   const { t } = useTranslation();
@@ -28,10 +48,10 @@ export function useForm<Values extends object>(createInitialValues: () => Values
   const runExclusiveTask = useExclusiveTask();
   const [cleanValues, setCleanValues] = useState(createInitialValues);
   const [values, setValues] = useState(cleanValues);
-  const [error, setError] = useState<unknown>();
+  const [failure, setFailure] = useState<Failure<Values>>();
 
-  const issues = error instanceof ValidationError ? error.issues : [];
-  const fieldIssues = issues.filter((issue) => issue.field !== undefined && issue.field in values);
+  const fieldIssues = failure ? listCurrentFieldIssues(failure, values) : [];
+  const hasFormError = failure?.submittedValues === values && fieldIssues.length === 0;
 
   return {
     values,
@@ -39,24 +59,23 @@ export function useForm<Values extends object>(createInitialValues: () => Values
     fieldErrors: Object.fromEntries(
       fieldIssues.map((issue) => [issue.field, describeIssue(issue, t, formatters).text]),
     ),
-    formError: error !== undefined && fieldIssues.length === 0 ? describeError(error, t, formatters) : undefined,
+    formError: hasFormError ? describeError(failure.error, t, formatters) : undefined,
     updateValues: (changes) => {
       setValues((currentValues) => ({
         ...currentValues,
         ...(typeof changes === 'function' ? changes(currentValues) : changes),
       }));
-      setError(undefined);
     },
     resetValues: (nextValues) => {
       setCleanValues(nextValues);
       setValues(nextValues);
-      setError(undefined);
+      setFailure(undefined);
     },
     createSubmitHandler:
       (task) =>
       (...args) => {
-        setError(undefined);
-        runExclusiveTask(() => task(...args)).catch(setError);
+        setFailure(undefined);
+        runExclusiveTask(() => task(...args)).catch((error) => setFailure({ error, submittedValues: values }));
       },
   };
 }

@@ -23,7 +23,7 @@ export function useCascadeConfirmation(
       timetables: onlyTimetable?.name ?? t('common.timetableCount', { count: timetableIds.size }),
     };
     return showDialog({
-      title: t('common.deleteTitle', { name }),
+      title: t(`${collection}.deleteTitle`, { name }),
       message: params.count > 0 ? t(`${collection}.deleteMessage`, params) : t('common.deleteUnusedMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,

@@ -18,12 +18,12 @@ export const TEXT_STYLES = {
   label: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
-  blockTitle: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 14 },
+  hour: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 14 },
   small: { fontFamily: FONTS.regular, fontSize: 11, lineHeight: 14 },
   smallStrong: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 14 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** The largest font scale for text in a container that cannot grow, such as the grid or the tab bar. */
+/** The largest font scale for text in a container that cannot grow, such as the grid or an app bar. */
 export const MAX_FIXED_LAYOUT_FONT_SCALE = 1.3;

@@ -1,26 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
-import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII, SCREEN_PADDING } from '@/shared/theme/metrics';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_PADDING } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
-import { Backdrop } from './Backdrop';
-import { Banner, type Message } from './Banner';
+import { Banner, type LabeledAction, type Message } from './Banner';
 import { SheetHeader } from './SheetHeader';
 import { SheetScrollView } from './SheetScrollView';
+import { SheetSurface } from './SheetSurface';
 import { ToastHost } from './Toast';
 import { useAndroidBack } from './use-android-back';
 import type { BottomSheetController } from './use-bottom-sheet';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
-const SWIPE_ACTIVATION_DISTANCE = 10;
-const SWIPE_DISMISS_DISTANCE = 72;
-const EDGE_MARGIN = 12;
 /** Clears the footer. */
-const TOAST_BOTTOM_OFFSET = 64;
+const TOAST_BOTTOM_OFFSET = 68;
+/** In a lower window, a pinned footer and the keyboard would leave no room for the focused field. */
+const MIN_PINNED_FOOTER_WINDOW_HEIGHT = 500;
 
 interface BottomSheetProps {
   controller: BottomSheetController;
@@ -32,6 +29,7 @@ interface BottomSheetProps {
   /** For a nested page: replaces Cancel with Back, and handles Android's Back. */
   onBack?: () => void;
   error?: Message;
+  errorAction?: LabeledAction;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -45,87 +43,55 @@ export function BottomSheet({
   saveLabel,
   onBack,
   error,
+  errorAction,
   footer,
   children,
 }: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFooterPinned = useSafeAreaFrame().height >= MIN_PINNED_FOOTER_WINDOW_HEIGHT;
   const navigation = useNavigation();
-  const { isOpen, closeSheet } = controller;
-  const requestDismissal = (): void => navigation.goBack();
+  // Back turns into Cancel when a nested page closes.
+  const guardPress = useDoubleTapGuard(title);
   useAndroidBack(onBack);
 
-  const openFraction = useSharedValue(0);
-  const swipeOffset = useSharedValue(0);
-  useEffect(() => {
-    openFraction.set(withTiming(isOpen ? 1 : 0, { duration: MOTION_DURATION_MS }));
-  }, [isOpen, openFraction]);
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: `${(1 - openFraction.get()) * 100}%` }, { translateY: swipeOffset.get() }],
-  }));
-  const swipeGesture = usePanGesture({
-    testID: 'sheet-swipe',
-    activeOffsetY: SWIPE_ACTIVATION_DISTANCE,
-    onUpdate: (event) => {
-      'worklet';
-      swipeOffset.set(Math.max(0, event.translationY));
-    },
-    onDeactivate: (event) => {
-      'worklet';
-      if (!event.canceled && event.translationY > SWIPE_DISMISS_DISTANCE) scheduleOnRN(requestDismissal);
-      swipeOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
-    },
-  });
+  const { isOpen, hasChanges, closeSheet } = controller;
+  const requestDismissal = (): void => navigation.goBack();
+  const cancelAction = onBack
+    ? { label: t('common.back'), onPress: onBack }
+    : {
+        label: t(onSave ? 'common.cancel' : 'common.close'),
+        onPress: () => (hasChanges ? guardPress(closeSheet) : closeSheet()),
+      };
+  const confirmAction = onSave && { label: saveLabel ?? t('common.save'), onPress: onSave };
 
-  const dismissAction = { label: t(onSave ? 'common.cancel' : 'common.close'), onPress: closeSheet };
   return (
-    <View style={[styles.overlay, !isOpen && styles.closing, { paddingTop: insets.top + EDGE_MARGIN }]}>
-      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Backdrop onPress={requestDismissal} />
-      </Animated.View>
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={requestDismissal}
-        style={[
-          styles.sheet,
-          { backgroundColor: colors.elevatedSurface, paddingBottom: Math.max(insets.bottom, EDGE_MARGIN) },
-          slideStyle,
-        ]}
+    <>
+      <SheetSurface
+        label={title}
+        isOpen={isOpen}
+        onDismiss={requestDismissal}
+        onAccessibilityEscape={onBack ?? requestDismissal}
+        header={<SheetHeader title={title} cancelAction={cancelAction} confirmAction={confirmAction} />}
       >
-        <GestureDetector gesture={swipeGesture}>
-          <SheetHeader
-            title={title}
-            cancelAction={onBack ? { label: t('common.back'), onPress: onBack } : dismissAction}
-            confirmAction={onSave && { label: saveLabel ?? t('common.save'), onPress: onSave }}
-          />
-        </GestureDetector>
         {error && (
           <View style={styles.error}>
-            <Banner variant="danger" {...error} />
+            <Banner variant="danger" {...error} action={errorAction} />
           </View>
         )}
-        <SheetScrollView contentKey={contentKey}>{children}</SheetScrollView>
-        {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
-      </Animated.View>
+        <SheetScrollView contentKey={contentKey}>
+          {children}
+          {!isFooterPinned && footer}
+        </SheetScrollView>
+        {isFooterPinned && footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
+      </SheetSurface>
       {isOpen && <ToastHost bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET} />}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
-  closing: { pointerEvents: 'box-only' },
-  sheet: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-  },
   error: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 10, borderTopWidth: 1 },
 });

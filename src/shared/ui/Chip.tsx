@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { HEIGHTS, MIN_TOUCH_SIZE, RADII } from '@/shared/theme/metrics';
-import { useTheme } from '@/shared/theme/theme-context';
+import { useFontScale, useTheme } from '@/shared/theme/theme-context';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,7 +16,7 @@ interface ChipProps {
   /** Shares the row's width with its siblings, unless large text makes them wrap. */
   isStretched?: boolean;
   leading?: ReactNode;
-  /** Fixed colors. Selection is then shown as an outline. */
+  /** Fixed colors. Selection is then shown as an outline and a check mark. */
   tint?: { fill: string; text: string };
 }
 
@@ -30,9 +31,10 @@ export function Chip({
   tint,
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const backgroundColor = tint?.fill ?? (isSelected ? colors.text : colors.fieldSurface);
   const textColor = tint?.text ?? (isSelected ? colors.background : colors.text);
-  const sharesRow = isStretched && PixelRatio.getFontScale() <= MAX_FIXED_LAYOUT_FONT_SCALE;
+  const sharesRow = isStretched && fontScale <= MAX_FIXED_LAYOUT_FONT_SCALE;
   const borderColor = isSelected ? colors.text : backgroundColor;
   return (
     <Touchable
@@ -48,6 +50,11 @@ export function Chip({
           {label}
         </Text>
       </View>
+      {tint && isSelected && (
+        <View style={[styles.check, { backgroundColor: colors.text }]}>
+          <Icon name="check" size={14} color="background" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -76,4 +83,5 @@ const styles = StyleSheet.create({
   },
   stretchedPill: { minWidth: 34, paddingHorizontal: 0 },
   label: { flexShrink: 1 },
+  check: { position: 'absolute', top: 0, right: 0, padding: 2, borderRadius: RADII.pill },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -47,12 +46,12 @@ export function NumberCell({
       {...accessibilityProps}
     >
       {caption !== undefined && (
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+        <Text variant="caption" color="textSecondary" isScaleCapped>
           {caption}
         </Text>
       )}
       <View style={[styles.circle, { backgroundColor: colors[surface] }]}>
-        <Text variant={textVariant} color={content} maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+        <Text variant={textVariant} color={content} isScaleCapped>
           {text}
         </Text>
       </View>

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SCREEN_PADDING } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastHost } from './Toast';
@@ -18,7 +17,7 @@ export function ScreenBackground({ children }: { children: ReactNode }): ReactNo
   return <View style={[styles.fill, insetStyle, { backgroundColor: colors.background }]}>{children}</View>;
 }
 
-interface TabScreenProps {
+interface TabScreenLayoutProps {
   title: string;
   subtitle?: string;
   action?: ReactNode;
@@ -26,16 +25,16 @@ interface TabScreenProps {
 }
 
 /** A tab's page, with a large title. */
-export function TabScreen({ title, subtitle, action, children }: TabScreenProps): ReactNode {
+export function TabScreen({ title, subtitle, action, children }: TabScreenLayoutProps): ReactNode {
   return (
     <ScreenBackground>
       <View style={[styles.column, styles.tabHeader]}>
         <View style={styles.tabTitles}>
-          <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+          <Text role="heading" variant="screenTitle" isScaleCapped>
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+            <Text color="textSecondary" isScaleCapped>
               {subtitle}
             </Text>
           )}
@@ -69,13 +68,7 @@ export function StackScreen({ title, actions, floatingControls, children }: Stac
         <View style={sideStyle}>
           <IconButton icon="chevronLeft" label={t('common.back')} onPress={navigation.goBack} />
         </View>
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
-          style={styles.appBarTitle}
-        >
+        <Text role="heading" variant="title" numberOfLines={1} isScaleCapped style={styles.appBarTitle}>
           {title}
         </Text>
         <View style={[sideStyle, styles.appBarActions]}>{actions}</View>

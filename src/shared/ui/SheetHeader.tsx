@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/shared/theme/typography';
 import { useHeadingFocus } from './accessibility-hooks';
 import type { LabeledAction } from './Banner';
 import { Text } from './Text';
@@ -22,23 +21,16 @@ export function SheetHeader({ title, cancelAction, confirmAction }: SheetHeaderP
       <View style={[styles.grabber, { backgroundColor: colors.border }]} />
       <View style={styles.row}>
         <Touchable onPress={() => cancelAction.onPress()} style={styles.corner}>
-          <Text variant="input" color="textSecondary" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+          <Text variant="input" color="textSecondary" isScaleCapped>
             {cancelAction.label}
           </Text>
         </Touchable>
-        <Text
-          ref={headingRef}
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
-          style={styles.title}
-        >
+        <Text ref={headingRef} role="heading" variant="title" numberOfLines={2} isScaleCapped style={styles.title}>
           {title}
         </Text>
         {confirmAction ? (
           <Touchable onPress={() => confirmAction.onPress()} style={[styles.corner, styles.rightCorner]}>
-            <Text variant="button" color="accentText" maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+            <Text variant="button" color="accentText" isScaleCapped>
               {confirmAction.label}
             </Text>
           </Touchable>

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useContext, useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type HostInstance, type TextInputProps } from 'react-native';
 import { HEIGHTS, RADII } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/theme-context';
 import { TEXT_STYLES } from '@/shared/theme/typography';
 import { Field, FieldError } from './Field';
 import { Icon, type IconName } from './Icon';
+import { SheetScrollContext } from './SheetScrollView';
 
 /** `maxLength` is omitted because it interrupts Hangul composition. The schemas check the length on save. */
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
@@ -12,10 +13,23 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   error?: string;
 }
 
-function ThemedInput({ style, ...inputProps }: TextInputProps): ReactNode {
+function ThemedInput({
+  style,
+  onFocusChange,
+  ...inputProps
+}: TextInputProps & { onFocusChange?: (isFocused: boolean) => void }): ReactNode {
   const { colors } = useTheme();
+  const sheetScroll = useContext(SheetScrollContext);
+
+  function handleFocusChange(focusedInput: HostInstance | null): void {
+    sheetScroll?.setFocusedInput(focusedInput);
+    onFocusChange?.(focusedInput !== null);
+  }
+
   return (
     <TextInput
+      onFocus={(event) => handleFocusChange(event.currentTarget)}
+      onBlur={() => handleFocusChange(null)}
       autoComplete="off"
       enterKeyHint={inputProps.multiline ? undefined : 'done'}
       placeholderTextColor={colors.textSecondary}
@@ -29,14 +43,13 @@ function ThemedInput({ style, ...inputProps }: TextInputProps): ReactNode {
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const restingBorderColor = isFocused ? colors.accentText : colors.fieldSurface;
-  const borderColor = error ? colors.danger : restingBorderColor;
+  const validBorderColor = isFocused ? colors.accentText : colors.fieldSurface;
+  const borderColor = error ? colors.danger : validBorderColor;
   return (
     <Field label={label} error={error}>
       <ThemedInput
         aria-label={label}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocusChange={setIsFocused}
         style={[styles.box, { borderColor, backgroundColor: isFocused ? colors.elevatedSurface : colors.fieldSurface }]}
         {...inputProps}
       />
@@ -58,7 +71,7 @@ export function TextFieldRow({ icon, label, error, ...inputProps }: TextFieldPro
 }
 
 const styles = StyleSheet.create({
-  input: { ...TEXT_STYLES.input, outlineStyle: 'solid', outlineWidth: 0 },
+  input: TEXT_STYLES.input,
   box: { minHeight: HEIGHTS.field, marginTop: 2, paddingHorizontal: 12, borderWidth: 2, borderRadius: RADII.field },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   invalidRow: { paddingBottom: 8 },

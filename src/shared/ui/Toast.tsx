@@ -11,13 +11,13 @@ import { Touchable } from './Touchable';
 
 function Toast({ text, detail, action }: ToastOptions): ReactNode {
   const { colors } = useTheme();
-  const { hideActionToast } = useToast();
+  const { hideToast } = useToast();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => opacity.set(withTiming(1, { duration: MOTION_DURATION_MS })), [opacity]);
 
   function handleActionPress(): void {
-    hideActionToast();
+    hideToast();
     action?.onPress();
   }
 

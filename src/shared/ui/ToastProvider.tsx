@@ -3,17 +3,24 @@ import { AccessibilityInfo } from 'react-native';
 import { useRequiredContext } from '@/services/use-required-context';
 import { joinMessage, type LabeledAction, type Message } from './Banner';
 
-const TOAST_DURATION_MS = 4000;
-const ACTION_TOAST_DURATION_MS = 8000;
+const BRIEF_DURATION_MS = 1500;
+const DEFAULT_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
 
 export interface ToastOptions extends Message {
   action?: LabeledAction;
+  /** For a confirmation over controls that are about to be used. */
+  isBrief?: boolean;
+}
+
+function getDurationMs({ action, isBrief }: ToastOptions): number {
+  if (action) return ACTION_DURATION_MS;
+  return isBrief ? BRIEF_DURATION_MS : DEFAULT_DURATION_MS;
 }
 
 interface ToastControls {
   showToast(options: ToastOptions): void;
-  /** Hides the current toast if it has an action. */
-  hideActionToast(): void;
+  hideToast(): void;
 }
 
 export const CurrentToastContext = createContext<ToastOptions | null>(null);
@@ -27,13 +34,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const controls: ToastControls = {
     showToast: setToast,
-    hideActionToast: () => setToast((currentToast) => (currentToast?.action ? null : currentToast)),
+    hideToast: () => setToast(null),
   };
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(joinMessage(toast));
-    const timer = setTimeout(() => setToast(null), toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    const timer = setTimeout(() => setToast(null), getDurationMs(toast));
     return () => clearTimeout(timer);
   }, [toast]);
 

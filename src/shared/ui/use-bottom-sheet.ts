@@ -3,10 +3,12 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '@/shared/theme/metrics';
+import { useToast } from './ToastProvider';
 import { useDiscardConfirmation } from './use-discard-confirmation';
 
 export interface BottomSheetController {
   isOpen: boolean;
+  hasChanges: boolean;
   /** Slides the sheet out without asking, and then calls `leaveRoute`, which defaults to going back. */
   closeSheet(leaveRoute?: () => void): void;
 }
@@ -15,10 +17,13 @@ export interface BottomSheetController {
 export function useBottomSheet({ hasChanges = false } = {}): BottomSheetController {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
+  const { hideToast } = useToast();
   const isMotionReduced = useReducedMotion();
   const [isOpen, setIsOpen] = useState(true);
   const closeTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(closeTimerRef.current), []);
+  // A toast would cover controls, and its Undo would change a record that the sheet has already read.
+  useEffect(hideToast, [hideToast]);
 
   function closeSheet(leaveRoute?: () => void): void {
     if (closeTimerRef.current !== undefined) return;
@@ -32,5 +37,5 @@ export function useBottomSheet({ hasChanges = false } = {}): BottomSheetControll
     else if (!hasChanges || (await confirmDiscard())) closeSheet(() => navigation.dispatch(action));
   });
 
-  return { isOpen, closeSheet };
+  return { isOpen, hasChanges, closeSheet };
 }

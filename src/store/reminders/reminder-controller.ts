@@ -14,8 +14,8 @@ export interface ReminderStatus {
   /** Greater than `scheduledCount` exactly when the limit on pending notifications leaves reminders out. */
   requestedCount: number;
   scheduledCount: number;
-  /** The number of consecutive syncs with a scheduling error. */
-  failedSyncCount: number;
+  /** Whether the last sync failed to schedule a notification. */
+  hasSchedulingError: boolean;
   /** The occurrence of the last pressed notification. Its block may have been deleted. */
   pressedReminder: ReminderTarget | null;
 }
@@ -24,8 +24,8 @@ export interface ReminderController {
   status: StoreApi<ReminderStatus>;
   /** Re-reads the permissions and syncs. The first call recreates every trigger once the data is loaded. */
   handleForeground(): Promise<void>;
-  /** Asks for permission if needed, and resolves to whether reminders are on. Rejects when the write fails. */
-  enableReminders(): Promise<boolean>;
+  /** Asks for permission if needed, and turns reminders on when it is granted. Rejects when the write fails. */
+  enableReminders(): Promise<void>;
   clearPressedReminder(): void;
 }
 
@@ -38,7 +38,7 @@ const INITIAL_STATUS: ReminderStatus = {
   areExactAlarmsDenied: false,
   requestedCount: 0,
   scheduledCount: 0,
-  failedSyncCount: 0,
+  hasSchedulingError: false,
   pressedReminder: null,
 };
 
@@ -91,7 +91,7 @@ export function createReminderController({ store, ...services }: ReminderControl
     queuedSync = null;
     if (store.getState().loadStatus !== 'ready') return;
     const hasSucceeded = await applyPlan().catch(() => false);
-    status.setState({ failedSyncCount: hasSucceeded ? 0 : status.getState().failedSyncCount + 1 });
+    status.setState({ hasSchedulingError: !hasSucceeded });
   }
 
   /** Syncs run one at a time. Requests that arrive before a sync has started share it. */
@@ -111,14 +111,13 @@ export function createReminderController({ store, ...services }: ReminderControl
     return requestSync();
   }
 
-  async function enableReminders(): Promise<boolean> {
+  async function enableReminders(): Promise<void> {
     const { notificationPermissionRequested } = store.getState().appData.settings;
     const isGranted = notificationPermissionRequested && (await notifier.getPermission()) === 'granted';
     const permission = isGranted ? 'granted' : await notifier.requestPermission();
     const changes = permission === 'granted' ? { remindersEnabled: true } : {};
     await store.commitUpdate((data) => updateSettings(data, { ...changes, notificationPermissionRequested: true }));
     status.setState({ isPermissionDenied: permission === 'denied' });
-    return permission === 'granted';
   }
 
   store.subscribe(({ appData }) => {

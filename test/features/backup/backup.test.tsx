@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createSettingsFixture } from '@dev/fixtures/builders';
 import { generateAppData } from '@dev/fixtures/generated';
 import { BACKUP_JSON, pickBackupFile } from '@test/support/pick-backup';
-import { pressButton, pressControl, readStored, renderApp } from '@test/support/render-app';
+import { openTab, pressButton, readStored, renderApp } from '@test/support/render-app';
 
 async function renderSettings(options) {
   const services = await renderApp(options);
-  await pressControl('tab', 'Settings');
+  await openTab('Settings');
   return services;
 }
 
@@ -48,7 +48,7 @@ describe('saving', () => {
     async (blockCount, lastBackupAt, expectedCount) => {
       await renderApp({ data: { ...generateAppData(blockCount), settings: createSettingsFixture({ lastBackupAt }) } });
 
-      await pressControl('tab', 'Timetables');
+      await openTab('Timetables');
 
       expect(screen.queryAllByText('Save a backup')).toHaveLength(expectedCount);
     },

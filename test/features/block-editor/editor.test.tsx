@@ -45,7 +45,29 @@ describe('overlaps', () => {
   });
 });
 
+it("adds a vacation's dates to the term's days off when the overlap is resolved", async () => {
+  const dates = { startDate: '2027-01-18', endDate: '2027-01-29' };
+  const timetables = [createTimetableFixture(dates), createTimetableFixture({ id: 'school', name: 'School' })];
+  const { storage } = await submitArtAt0930({ timetables, blocks: [{ ...MATH, timetableId: 'school' }] }, 'Mia');
+  await pressButton('Resolve');
+
+  await pressButton('Add days off');
+
+  expect(readStored(storage, 'timetables')[1].excludedDateRanges).toEqual([{ ...dates, label: 'Spring term' }]);
+  expect(readStored(storage, 'blocks')).toHaveLength(2);
+});
+
 describe('times', () => {
+  it('restores the duration after a start near midnight has cut it short', async () => {
+    await renderStoredBlock({ blocks: [createBlockFixture({ time: '15:40-17:00' })] });
+    await pressButton('Start, 15:40');
+    await pressControl('radio', 'Hour 23');
+
+    await pressControl('radio', 'Hour 16');
+
+    expect(screen.getByRole('button', { name: 'End, 18:00' })).toBeOnTheScreen();
+  });
+
   it('keeps the duration when the start changes', async () => {
     await renderStoredBlock();
 
@@ -109,6 +131,17 @@ describe('saving', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a subject');
+  });
+
+  it("keeps one field's error while another field is edited", async () => {
+    await renderStoredBlock();
+    enterText('Location', 'x'.repeat(61));
+    enterText('Note', 'x'.repeat(201));
+    await pressButton('Save');
+
+    enterText('Location', 'Room 3');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Use 200 characters or fewer');
   });
 
   it('keeps the form and its values when the write fails', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createBlockFixture } from '@dev/fixtures/builders';
 import { pressSlot, renderGrid } from '@test/support/grid';
-import { enterText, pressButton, pressControl, readStored } from '@test/support/render-app';
+import { advanceTime, enterText, pressButton, pressControl, readStored } from '@test/support/render-app';
 
 async function renderMondayDraft(data) {
   const services = await renderGrid(data);
@@ -69,6 +69,26 @@ it('opens the next draft at the matching period of another day', async () => {
 
   expect(screen.getByRole('button', { name: 'Start, 10:30' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'End, 11:10' })).toBeOnTheScreen();
+});
+
+it('stores one block for a double tap on Save and add next', async () => {
+  const { storage } = await renderMondayDraft();
+  await pressControl('radio', 'Art');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save and add next' }));
+  await advanceTime(120);
+  await pressButton('Save and add next');
+
+  expect(readStored(storage, 'blocks')).toHaveLength(1);
+});
+
+it('offers an earlier pickup person as a chip', async () => {
+  await renderMondayDraft({ blocks: [createBlockFixture({ pickupPerson: 'Grandma' })] });
+  await pressButton('Pickup');
+
+  await pressControl('radio', 'Grandma');
+
+  expect(screen.getByLabelText('Who picks up')).toHaveDisplayValue('Grandma');
 });
 
 describe('location prefill', () => {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createBlockFixture } from '@dev/fixtures/builders';
-import { enterText, pressButton, pressControl, readStored, renderApp } from '@test/support/render-app';
+import { enterText, openTab, pressButton, pressControl, readStored, renderApp } from '@test/support/render-app';
 
 async function renderChildren(data) {
   const services = await renderApp({ data });
-  await pressControl('tab', 'Children & Subjects');
+  await openTab('Children & Subjects');
   return services;
 }
 
@@ -75,12 +75,12 @@ it('states the number of classes before deleting a child', async () => {
 it('resets the Today filter when its child is deleted', async () => {
   await renderApp();
   await pressControl('radio', 'Mia');
-  await pressControl('tab', 'Children & Subjects');
+  await openTab('Children & Subjects');
   await pressButton('Mia');
 
   await pressButton('Delete');
   await pressButton('Delete');
 
-  await pressControl('tab', 'Today');
+  await openTab('Today');
   expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
 });

@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSettingsFixture, createTimetableFixture } from '@dev/fixtures/builders';
-import { advanceTime, pressButton, pressControl, renderApp } from '@test/support/render-app';
+import { advanceTime, openTab, pressButton, pressControl, renderApp } from '@test/support/render-app';
 import { getPreview, LEO_ART, listSheetTexts, MIA_MATH, renderExport, renderGrid } from './render-export';
 
 const TWELVE_HOUR_DATA = { settings: createSettingsFixture({ use24h: false }) };
 
 it('opens from the menu of a timetable', async () => {
   await renderApp({ data: { blocks: [MIA_MATH] } });
-  await pressControl('tab', 'Timetables');
+  await openTab('Timetables');
   await pressButton(/^More.*Spring term/);
 
   await pressButton('Export');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native-svg';
 import { createBlockFixture } from '@dev/fixtures/builders';
-import { dispatchEvent, pressButton, pressControl, renderApp } from '@test/support/render-app';
+import { dispatchEvent, openTab, pressButton, renderApp } from '@test/support/render-app';
 
 export const MIA_MATH = createBlockFixture({ pickupPerson: 'Dad' });
 export const LEO_ART = createBlockFixture({ id: 'leo-art', childId: 'leo', subjectId: 'art', time: '15:30-16:00' });
@@ -21,7 +21,7 @@ export function listSheetTexts(view = getPreview()) {
 /** Launches the app and opens the grid of the first timetable, in any language. */
 export async function renderGrid({ data, ...options } = {}) {
   const services = await renderApp({ ...options, data: { blocks: [MIA_MATH, LEO_ART], ...data } });
-  await pressControl('tab', /Timetables|시간표/);
+  await openTab(/^(Timetables|시간표)$/);
   await dispatchEvent(screen.getByText(data?.timetables?.[0].name ?? 'Spring term'), 'press');
   return services;
 }

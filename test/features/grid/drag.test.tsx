@@ -7,7 +7,7 @@ import {
   parseTimeRange,
 } from '@dev/fixtures/builders';
 import { performDrag, pressBlock, renderGrid, startDrag } from '@test/support/grid';
-import { advanceTime, dispatchEvent, pressButton, readStored } from '@test/support/render-app';
+import { advanceTime, dispatchEvent, openTab, pressButton, pressControl, readStored } from '@test/support/render-app';
 
 jest.mock('@/features/grid/block-text', () => ({
   layOutBlockText: jest.fn(jest.requireActual('@/features/grid/block-text').layOutBlockText),
@@ -182,10 +182,20 @@ describe('Undo', () => {
   it('disappears at the next edit', async () => {
     await renderSelectedBlock();
     await performDrag('move-gesture', [30]);
+    await pressButton('Back');
+    await openTab('Settings');
+
+    await pressControl('radio', '12-hour');
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  it('disappears when the editor opens', async () => {
+    await renderSelectedBlock();
+    await performDrag('move-gesture', [30]);
+
     await pressButton('Edit');
 
-    await pressButton('Save');
-
-    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+    expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
   });
 });

@@ -74,7 +74,25 @@ describe('drawing', () => {
   });
 });
 
+it('says that a timetable is not in use', async () => {
+  await renderGrid({ timetables: [createTimetableFixture({ isActive: false })] });
+
+  expect(screen.getByText('This timetable is not in use.')).toBeOnTheScreen();
+});
+
 describe('drafts', () => {
+  it('resets the filter when a draft is saved for a hidden child', async () => {
+    await renderGrid();
+    await pressControl('radio', 'Mia');
+    await pressSlot(2, '09:00');
+    await pressControl('radio', 'Art');
+    await pressControl('radio', 'Leo');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /^Art, Leo/ })).toBeOnTheScreen();
+  });
+
   it('acceptance 3: a tap on Tuesday at 09:07 opens the editor with 09:00-10:00', async () => {
     await renderGrid();
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createBlockFixture, createSettingsFixture } from '@dev/fixtures/builders';
-import { enterText, pressButton, pressControl, readStored, renderApp } from '@test/support/render-app';
+import { enterText, openTab, pressButton, pressControl, readStored, renderApp } from '@test/support/render-app';
 import { version } from '../../../package.json';
 
 async function renderSettings() {
   const blocks = [createBlockFixture({ time: '15:30-16:30', reminderLeadMin: 10 })];
   const services = await renderApp({ data: { blocks, settings: createSettingsFixture({ remindersEnabled: true }) } });
-  await pressControl('tab', 'Settings');
+  await openTab('Settings');
   return services;
 }
 
@@ -15,7 +15,7 @@ it('shows 12-hour times on Today after they are chosen', async () => {
 
   await pressControl('radio', '12-hour');
 
-  await pressControl('tab', 'Today');
+  await openTab('Today');
   expect(screen.getByText('3:30 PM')).toBeOnTheScreen();
 });
 

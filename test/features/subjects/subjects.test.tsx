@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createBlockFixture } from '@dev/fixtures/builders';
-import { enterText, pressButton, pressControl, readStored, renderApp } from '@test/support/render-app';
+import { enterText, openTab, pressButton, pressControl, readStored, renderApp } from '@test/support/render-app';
 
 const MATH_BLOCKS = [1, 2, 3].map((weekday) => createBlockFixture({ id: `math-${weekday}`, weekday }));
 
 async function renderSubjects(data) {
   const services = await renderApp({ data });
-  await pressControl('tab', 'Children & Subjects');
+  await openTab('Children & Subjects');
   await pressControl('radio', 'Subjects');
   return services;
 }

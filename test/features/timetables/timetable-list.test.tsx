@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createBlockFixture, createTimetableFixture } from '@dev/fixtures/builders';
-import { dispatchEvent, enterText, pressButton, pressControl, readStored, renderApp } from '@test/support/render-app';
+import { dispatchEvent, enterText, openTab, pressButton, readStored, renderApp } from '@test/support/render-app';
 
 async function renderTimetables(data = { blocks: [createBlockFixture()] }) {
   const services = await renderApp({ data });
-  await pressControl('tab', 'Timetables');
+  await openTab('Timetables');
   return services;
 }
 
@@ -67,7 +67,7 @@ it('lists each class once on Today after duplicating twice', async () => {
   await chooseMenuItem('Duplicate');
   await chooseMenuItem('Duplicate');
 
-  await pressControl('tab', 'Today');
+  await openTab('Today');
 
   expect(screen.getAllByTestId(/^today-row-/)).toHaveLength(1);
 });

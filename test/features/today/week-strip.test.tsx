@@ -1,14 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createBlockFixture, createSettingsFixture } from '@dev/fixtures/builders';
-import {
-  advanceTime,
-  dispatchEvent,
-  pressButton,
-  pressControl,
-  renderApp,
-  setAppState,
-} from '@test/support/render-app';
+import { advanceTime, dispatchEvent, pressControl, renderApp, setAppState } from '@test/support/render-app';
 
 it("shows tomorrow's title and classes when tomorrow is pressed", async () => {
   await renderApp({ data: { blocks: [createBlockFixture({ weekday: 3 })] } });
@@ -23,19 +16,23 @@ it('returns to today with one press', async () => {
   await renderApp();
   await pressControl('radio', 'Friday, January 15');
 
-  await pressButton('Today');
+  await dispatchEvent(screen.getAllByRole('button', { name: 'Today' })[0], 'press');
 
   expect(screen.getByRole('radio', { name: 'Tuesday, January 12' })).toBeChecked();
 });
 
-it('opens on today after the app has been in the background', async () => {
+it.each([
+  [5_000, 'Friday'],
+  [60_000, 'Today'],
+])('after %i ms in the background, shows %s', async (absenceMs, expectedTitle) => {
   await renderApp();
   await pressControl('radio', 'Friday, January 15');
 
   await setAppState('background');
+  await advanceTime(absenceMs);
   await setAppState('active');
 
-  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
 it('selects the first day of the next week after a swipe to the left', async () => {

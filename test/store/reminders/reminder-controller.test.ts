@@ -109,13 +109,11 @@ describe('after a scheduling error', () => {
   });
 
   it.each(['schedule', 'createChannel', 'cancel', 'listScheduled', 'getPermission'])(
-    'in %s counts each consecutive failed sync',
+    'in %s sets hasSchedulingError',
     async (methodName) => {
       const { controller } = await moveBlockWithError(methodName);
 
-      await controller.handleForeground();
-
-      expect(controller.status.getState().failedSyncCount).toBe(2);
+      expect(controller.status.getState().hasSchedulingError).toBe(true);
     },
   );
 
@@ -128,13 +126,13 @@ describe('after a scheduling error', () => {
     expect(notifier.scheduledNotifications).toMatchObject([{ minute: 650 }]);
   });
 
-  it('resets failedSyncCount after a clean sync', async () => {
+  it('resets hasSchedulingError after a clean sync', async () => {
     const { controller, failingMethod } = await moveBlockWithError('schedule');
     failingMethod.mockRestore();
 
     await controller.handleForeground();
 
-    expect(controller.status.getState().failedSyncCount).toBe(0);
+    expect(controller.status.getState().hasSchedulingError).toBe(false);
   });
 
   it('still schedules the other reminders', async () => {

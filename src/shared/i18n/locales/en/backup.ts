@@ -3,7 +3,7 @@ export const backup = {
   saved: 'Backup saved',
   saveFailed: "Couldn't save the backup, try again",
   saveTooLarge: 'Too much for one backup',
-  offer: 'Only on this phone so far.',
+  offer: 'Not backed up yet.',
   restore: 'Restore from a backup',
   restoreTitle: 'Restore this backup?',
   restoreMessage: 'It was saved on {{date}}.',

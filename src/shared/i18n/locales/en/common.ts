@@ -18,7 +18,6 @@ export const common = {
   discardMessage: "What you changed here hasn't been saved.",
   keepEditing: 'Keep editing',
   typeToConfirm: 'Type {{word}} to confirm',
-  deleteTitle: 'Delete {{name}}?',
   deleteUnusedMessage: 'No classes will be deleted.',
   timetableCount_one: '{{count}} timetable',
   timetableCount_other: '{{count}} timetables',

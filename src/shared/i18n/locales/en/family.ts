@@ -7,6 +7,7 @@ export const children = {
   duplicateTitle: 'You already have a child called {{name}}',
   duplicateMessage: 'Only their colors will tell them apart.',
   saveAnyway: 'Save anyway',
+  deleteTitle: 'Delete {{name}}?',
   deleteMessage_one: 'Their {{count}} class in {{timetables}} will be deleted too.',
   deleteMessage_other: 'Their {{count}} classes in {{timetables}} will be deleted too.',
 } as const;
@@ -18,6 +19,7 @@ export const subjects = {
   namePlaceholder: 'Math, Piano, Swimming…',
   emptyTitle: 'No subjects yet',
   emptyMessage: 'Add them here, or as you fill in a timetable.',
+  deleteTitle: 'Delete {{name}}?',
   deleteMessage_one: 'Its {{count}} class in {{timetables}} will be deleted too.',
   deleteMessage_other: 'Its {{count}} classes in {{timetables}} will be deleted too.',
 } as const;

@@ -1,5 +1,7 @@
 export const grid = {
   addClass: 'Add class',
+  notInUse: 'This timetable is not in use.',
+  changeUse: 'Change',
   emptyHint: 'Tap an empty slot to add a class',
   dragHint: 'Tap a class, then drag to move or resize it',
   widenDayHint: 'Widens or restores this day',
@@ -32,6 +34,8 @@ export const editor = {
   pickupReminder: 'Remind me before the class ends',
   saveAndAddNext: 'Save and add next',
   saved: 'Saved {{timeRange}}',
+  resolveOverlap: 'Resolve',
+  deleteTitle: 'Delete this {{name}} class?',
   deleteMessage: "This removes {{childName}}'s class on {{dayAndTime}} from every week.",
   deleted: 'Deleted {{name}}',
   widenTitle: "Outside this timetable's hours",

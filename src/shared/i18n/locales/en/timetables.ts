@@ -13,6 +13,7 @@ export const timetables = {
   duplicate: 'Duplicate',
   copySuffix: ' copy',
   duplicated: 'Copied. The copy is not in use yet.',
+  deleteTitle: 'Delete {{name}}?',
   deleteMessage_one: 'Its {{count}} class will be deleted too.',
   deleteMessage_other: 'Its {{count}} classes will be deleted too.',
 } as const;
@@ -36,10 +37,10 @@ export const timetableSettings = {
   offStepMessage_one: 'To turn them off, first change this class to 10-minute steps.',
   offStepMessage_other: 'To turn them off, first change these classes to 10-minute steps.',
   conflictTitle: 'Overlaps {{name}}',
-  excludeDatesMessage: 'Some classes are at the same time. Make {{dates}} days off in {{name}}?',
+  excludeDatesMessage: 'Some classes are at the same time. Pause {{name}} for {{dates}}?',
   excludeDates: 'Add days off',
   setEndDateMessage: 'Some classes are at the same time. End {{name}} on {{date}}?',
-  setEndDate: 'End it then',
+  setEndDate: 'Set end date',
   deactivateMessage: 'Some classes are at the same time. Turn off {{name}}? Its classes are kept.',
   deactivate: 'Turn it off',
 } as const;

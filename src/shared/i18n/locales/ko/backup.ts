@@ -3,7 +3,7 @@ export const backup = {
   saved: '백업을 저장했어요',
   saveFailed: '백업을 저장하지 못했어요. 다시 시도해 주세요',
   saveTooLarge: '내용이 너무 많아 백업할 수 없어요',
-  offer: '아직 이 휴대폰에만 있어요.',
+  offer: '아직 백업하지 않았어요.',
   restore: '백업에서 복원',
   restoreTitle: '이 백업을 복원할까요?',
   restoreMessage: '{{date}}에 저장한 백업이에요.',
@@ -25,7 +25,7 @@ export const backup = {
       message: '일부가 빠졌거나 변경됐어요. 다른 백업 파일로 시도해 보세요. 바뀐 내용은 없어요.',
     },
     newerVersion: {
-      title: '더 새로운 버전에서 만든 백업이에요',
+      title: '최신 버전에서 만든 백업이에요',
       message: 'Weeknest를 업데이트한 뒤 다시 시도해 주세요. 바뀐 내용은 없어요.',
     },
     tooLarge: {
@@ -43,7 +43,7 @@ export const recovery = {
   unreadableTitle: '시간표를 열지 못했어요',
   unreadableMessage: '바뀌거나 삭제된 내용은 없어요. 다시 시도하거나 백업에서 복원해 주세요.',
   newerVersionTitle: 'Weeknest를 업데이트해 주세요',
-  newerVersionMessage: '더 새로운 버전에서 저장한 시간표예요. 업데이트하면 그대로 열려요.',
+  newerVersionMessage: '최신 버전에서 저장한 시간표예요. 업데이트하면 그대로 열려요.',
   retry: '다시 시도',
   retryFailed: '아직 열 수 없어요',
   shareRawData: '원본 데이터 공유',

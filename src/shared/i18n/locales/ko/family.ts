@@ -7,6 +7,7 @@ export const children = {
   duplicateTitle: '‘{{name}}’ 이름이 이미 있어요',
   duplicateMessage: '이름이 같으면 색상으로만 구분돼요.',
   saveAnyway: '그대로 저장',
+  deleteTitle: '‘{{name}}’ 정보를 삭제할까요?',
   deleteMessage_other: '{{timetables}}에 있는 수업 {{count}}개도 함께 삭제돼요.',
 } as const;
 
@@ -17,5 +18,6 @@ export const subjects = {
   namePlaceholder: '수학, 피아노, 수영…',
   emptyTitle: '아직 과목이 없어요',
   emptyMessage: '여기서 추가하거나 시간표를 채우면서 만들 수 있어요.',
+  deleteTitle: '‘{{name}}’ 과목을 삭제할까요?',
   deleteMessage_other: '{{timetables}}에 있는 수업 {{count}}개도 함께 삭제돼요.',
 } as const;

@@ -1,5 +1,7 @@
 export const grid = {
   addClass: '수업 추가',
+  notInUse: '지금은 사용하지 않는 시간표예요.',
+  changeUse: '변경',
   emptyHint: '빈 칸을 눌러 수업을 추가해 보세요',
   dragHint: '수업을 누른 뒤 끌면 시간을 바꿀 수 있어요',
   widenDayHint: '이 요일을 넓히거나 되돌려요',
@@ -32,6 +34,8 @@ export const editor = {
   pickupReminder: '수업이 끝나기 전에 알림',
   saveAndAddNext: '저장하고 다음 수업 추가',
   saved: '{{timeRange}} 수업을 저장했어요',
+  resolveOverlap: '해결하기',
+  deleteTitle: '‘{{name}}’ 수업을 삭제할까요?',
   deleteMessage: '매주 {{dayAndTime}}에 있는 {{childName}}의 수업이 삭제돼요.',
   deleted: '{{name}} 수업을 삭제했어요',
   widenTitle: '시간표 범위를 벗어나요',

@@ -13,6 +13,7 @@ export const timetables = {
   duplicate: '복사',
   copySuffix: ' 복사본',
   duplicated: '복사했어요. 복사본은 아직 사용하지 않는 상태예요.',
+  deleteTitle: '‘{{name}}’ 시간표를 삭제할까요?',
   deleteMessage_other: '수업 {{count}}개도 함께 삭제돼요.',
 } as const;
 
@@ -20,8 +21,8 @@ export const timetableSettings = {
   title: '시간표 설정',
   namePlaceholder: '예: 1학기',
   days: '요일',
-  dayStart: '하루 시작',
-  dayEnd: '하루 끝',
+  dayStart: '시작 시간',
+  dayEnd: '종료 시간',
   defaultChild: '기본으로 선택할 아이',
   inUse: '사용 중',
   inUseDescription: '오늘 화면에 표시하고 알림을 보내요',
@@ -35,9 +36,9 @@ export const timetableSettings = {
   excludeDatesMessage: '‘{{name}}’에서 {{dates}} 기간을 쉬는 날로 할까요?',
   excludeDates: '쉬는 날 추가',
   setEndDateMessage: '‘{{name}}’ 사용을 {{date}}에 끝낼까요?',
-  setEndDate: '그날 끝내기',
-  deactivateMessage: '‘{{name}}’ 사용을 끌까요? 수업은 그대로 남아요.',
-  deactivate: '사용 끄기',
+  setEndDate: '종료일 설정',
+  deactivateMessage: '‘{{name}}’ 사용을 중지할까요? 수업은 그대로 남아요.',
+  deactivate: '사용 중지',
 } as const;
 
 export const dates = {

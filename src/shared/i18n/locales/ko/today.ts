@@ -13,7 +13,7 @@ export const today = {
   timeLeft: '{{duration}} 남음',
   startsIn: '{{duration}} 후',
   picksUp: '{{name}} 픽업',
-  childFinishes: '{{name}} {{time}}에 끝나요',
+  childFinishes: '{{name}} {{time}} 종료',
   rowMenu: '쉬기 또는 쉬기 취소',
   emptyToday: '오늘은 일정이 없어요',
   emptyOtherDay: '일정이 없어요',
@@ -28,5 +28,5 @@ export const skip = {
   skipOne: '{{date}} 이 수업 쉬기',
   skipAll: '{{date}} {{name}} 수업 모두 쉬기',
   restoreOne: '{{date}} 쉬기 취소',
-  restoreAll: '{{date}} {{name}} 수업 모두 쉬기 취소',
+  restoreAll: '{{date}} {{name}} 수업 모두 되돌리기',
 } as const;
