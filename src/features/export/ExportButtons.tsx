@@ -37,6 +37,6 @@ export function ExportButtons({ busyDestination, onExport }: ExportButtonsProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  saveButton: { flexGrow: 1, maxWidth: '100%' },
+  saveButton: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   shareButton: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { scrollTo, useFrameCallback, type SharedValue } from 'react-native-reanimated';
 import { clampValue } from '@/domain/time';
-import type { DragControls, DragSession } from './use-block-drag';
+import { useRequiredContext } from '@/services/use-required-context';
+import { DragControlsContext, type DragSession } from './use-block-drag';
 import type { GridScroll } from './use-grid-scroll';
 
 /** Small, since the grid opens with its first block near the top and the finger can go on into the header. */
@@ -27,12 +28,12 @@ function getAutoScrollVelocity(viewportY: number, travelY: number, visibleHeight
 interface AutoScrollerProps {
   scroll: GridScroll;
   session: SharedValue<DragSession | null>;
-  updateDrag: DragControls['updateDrag'];
 }
 
 /** While mounted, scrolls the grid when the pointer is near an edge. Memoized, since a render restarts the callback. */
-export const AutoScroller = memo(function AutoScroller({ scroll, session, updateDrag }: AutoScrollerProps): null {
+export const AutoScroller = memo(function AutoScroller({ scroll, session }: AutoScrollerProps): null {
   const { scrollViewRef, viewportHeight, contentHeight, coveredHeight } = scroll;
+  const { updateDrag } = useRequiredContext(DragControlsContext, 'DragLayer');
   useFrameCallback(({ timeSincePreviousFrame }) => {
     'worklet';
     const current = session.get();

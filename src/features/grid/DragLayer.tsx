@@ -19,7 +19,7 @@ export function DragLayer({ geometry, scroll, selection, onSelect, children }: D
   return (
     <DragControlsContext value={controls}>
       {children}
-      {previewRange && <AutoScroller scroll={scroll} session={session} updateDrag={controls.updateDrag} />}
+      {previewRange && <AutoScroller scroll={scroll} session={session} />}
       {selection && (
         <SelectionOverlay
           key={selection.block.id}
