@@ -1,4 +1,4 @@
-import { areRangesOverlapping, compareByStart, type TimeRange } from './time';
+import { compareByStart, type TimeRange } from './time';
 
 interface ChildRange extends TimeRange {
   childId: string;
@@ -12,14 +12,25 @@ export interface LaneAssignment<Item> {
 
 type Assignments = LaneAssignment<ChildRange>[];
 
+/** Both lists are in time order, so one pass over each finds any overlap. */
 function isLaneOccupied(lane: TimeRange[] | undefined, assignments: Assignments): boolean {
-  return lane?.some((range) => assignments.some(({ block }) => areRangesOverlapping(block, range))) ?? false;
+  let rangeIndex = 0;
+  let assignmentIndex = 0;
+  while (true) {
+    const range = lane?.[rangeIndex];
+    const block = assignments[assignmentIndex]?.block;
+    if (!range || !block) return false;
+    if (range.endMin <= block.startMin) rangeIndex += 1;
+    else if (block.endMin <= range.startMin) assignmentIndex += 1;
+    else return true;
+  }
 }
 
 /** Puts one child's blocks, given in time order, in the lane after the last one that any of them overlaps. */
 function addChildToLanes(lanes: TimeRange[][], childAssignments: Assignments): void {
   let laneIndex = lanes.length;
   while (laneIndex > 0 && !isLaneOccupied(lanes[laneIndex - 1], childAssignments)) laneIndex -= 1;
+  const isLaneShared = laneIndex < lanes.length;
   const lane = (lanes[laneIndex] ??= []);
 
   // A child's own blocks overlap only on a sheet that combines timetables.
@@ -34,6 +45,7 @@ function addChildToLanes(lanes: TimeRange[][], childAssignments: Assignments): v
       previousEndMin = assignment.block.endMin;
     }
   });
+  if (isLaneShared) lane.sort(compareByStart);
   if (overlappingAssignments.length > 0) addChildToLanes(lanes, overlappingAssignments);
 }
 
