@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { groupByKey, upsertById } from './collections';
 import { addLocalDays, type LocalDate } from './local-date';
 import { listOccupyingBlocks, type ChildDay } from './overlap';
@@ -15,9 +16,15 @@ export interface TimetableConflict {
   resolution: ConflictResolution;
 }
 
-function chooseResolution({ name, startDate, endDate }: Timetable, otherTimetable: Timetable): ConflictResolution {
+function toExcludedRange({ name, startDate, endDate }: Timetable): ExcludedDateRange | null {
+  return startDate !== null && endDate !== null ? { startDate, endDate, label: name } : null;
+}
+
+function chooseResolution(timetable: Timetable, otherTimetable: Timetable): ConflictResolution {
+  const { startDate } = timetable;
+  const range = toExcludedRange(timetable);
+  if (range) return { type: 'excludeDates', range };
   if (startDate === null) return { type: 'deactivate' };
-  if (endDate !== null) return { type: 'excludeDates', range: { startDate, endDate, label: name } };
   // A timetable that starts on or after startDate cannot end before it.
   const startsEarlier = otherTimetable.startDate === null || otherTimetable.startDate < startDate;
   return startsEarlier ? { type: 'setEndDate', endDate: addLocalDays(startDate, -1) } : { type: 'deactivate' };
@@ -44,10 +51,17 @@ export function findTimetableConflicts(
     .map((otherTimetable) => ({ otherTimetable, resolution: chooseResolution(timetable, otherTimetable) }));
 }
 
+/** `newRange` replaces an earlier, shorter version of itself. */
+function addRange(ranges: ExcludedDateRange[], newRange: ExcludedDateRange): ExcludedDateRange[] {
+  const isReplaced = ({ label, startDate, endDate }: ExcludedDateRange): boolean =>
+    label === newRange.label && startDate >= newRange.startDate && endDate <= newRange.endDate;
+  return [...ranges.filter((range) => !isReplaced(range)), newRange];
+}
+
 function resolveConflict({ otherTimetable, resolution }: TimetableConflict): Timetable {
   switch (resolution.type) {
     case 'excludeDates':
-      return { ...otherTimetable, excludedDateRanges: [...otherTimetable.excludedDateRanges, resolution.range] };
+      return { ...otherTimetable, excludedDateRanges: addRange(otherTimetable.excludedDateRanges, resolution.range) };
     case 'setEndDate':
       return { ...otherTimetable, endDate: resolution.endDate };
     case 'deactivate':
@@ -64,4 +78,28 @@ export function applyResolutions(
     (result, conflict) => upsertById(result, { ...resolveConflict(conflict), updatedAt }),
     timetables,
   );
+}
+
+function intersectRanges(range: ExcludedDateRange, other: ExcludedDateRange): ExcludedDateRange[] {
+  const startDate = range.startDate > other.startDate ? range.startDate : other.startDate;
+  const endDate = range.endDate < other.endDate ? range.endDate : other.endDate;
+  return startDate <= endDate ? [{ ...range, startDate, endDate }] : [];
+}
+
+/**
+ * The days off that were added for a timetable have its name and dates. This removes from them the dates that it no
+ * longer covers. Added dates are left to the conflict check, which asks first.
+ */
+export function trimLinkedRanges(timetables: Timetable[], previous: Timetable, next: Timetable): Timetable[] {
+  const previousRange = toExcludedRange(previous);
+  const nextRange = toExcludedRange(next);
+  if (!previousRange || !nextRange || isDeepEqual(previousRange, nextRange)) return timetables;
+  const isLinked = (range: ExcludedDateRange): boolean => isDeepEqual(range, previousRange);
+  return timetables.map((timetable) => {
+    if (!timetable.excludedDateRanges.some(isLinked)) return timetable;
+    const excludedDateRanges = timetable.excludedDateRanges.flatMap((range) =>
+      isLinked(range) ? intersectRanges(nextRange, range) : range,
+    );
+    return { ...timetable, excludedDateRanges, updatedAt: next.updatedAt };
+  });
 }

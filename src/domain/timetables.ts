@@ -6,7 +6,12 @@ import { MAX_TIMETABLE_NAME_LENGTH } from './limits';
 import { timetableSchema, type AppData, type Block, type Timetable } from './schemas';
 import { countCodePoints, truncateText } from './text';
 import { isRangeOnStep, MINUTES_PER_HOUR } from './time';
-import { applyResolutions, findTimetableConflicts, type TimetableConflict } from './timetable-conflicts';
+import {
+  applyResolutions,
+  findTimetableConflicts,
+  trimLinkedRanges,
+  type TimetableConflict,
+} from './timetable-conflicts';
 import type { UpdateContext } from './update-context';
 import { ValidationError } from './validation-error';
 
@@ -40,6 +45,11 @@ function hasSameRunDates(first: Timetable, second: Timetable): boolean {
   return fields.every((field) => isDeepEqual(first[field], second[field]));
 }
 
+function replaceTimetable(timetables: Timetable[], timetable: Timetable): Timetable[] {
+  const previous = findById(timetables, timetable.id);
+  return upsertById(previous ? trimLinkedRanges(timetables, previous, timetable) : timetables, timetable);
+}
+
 /** Throws a `ValidationError` when a field of `input` is invalid. */
 export function reviewTimetable(appData: AppData, input: TimetableInput, context: UpdateContext): TimetableReview {
   const storedTimetable = findById(appData.timetables, input.id);
@@ -53,7 +63,7 @@ export function reviewTimetable(appData: AppData, input: TimetableInput, context
     timetable.weekdays.includes(block.weekday) && isWithinDayRange(block, timetable);
   const ownBlocks = appData.blocks.filter((block) => block.timetableId === timetable.id);
   const keptBlocks = ownBlocks.filter(isInRange);
-  const nextData = { ...appData, timetables: upsertById(appData.timetables, timetable) };
+  const nextData = { ...appData, timetables: replaceTimetable(appData.timetables, timetable) };
   const hasNewRunDates = storedTimetable !== undefined && !hasSameRunDates(storedTimetable, timetable);
 
   return {
@@ -84,7 +94,7 @@ export function saveTimetable(
     throw new ValidationError({ code: 'CONFIRMATION_REQUIRED', params });
   }
 
-  const timetables = applyResolutions(upsertById(appData.timetables, timetable), conflicts, context.timestamp);
+  const timetables = applyResolutions(replaceTimetable(appData.timetables, timetable), conflicts, context.timestamp);
   const deletedBlocks = new Set(outOfRangeBlocks);
   const blocks = deletedBlocks.size > 0 ? appData.blocks.filter((block) => !deletedBlocks.has(block)) : appData.blocks;
   return { ...appData, timetables, blocks };

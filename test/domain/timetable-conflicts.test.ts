@@ -95,3 +95,33 @@ describe('reviewTimetable conflicts', () => {
     expect(reviewTimetable(appData, input, CONTEXT).conflicts).toMatchObject([{ otherTimetable: { id: expectedId } }]);
   });
 });
+
+describe("when a timetable's endDate changes", () => {
+  function shortenCamp(termRange) {
+    const appData = createData({ term: { excludedDateRanges: [termRange] }, camp: CAMP_DATES });
+    const input = { ...CAMP, ...CAMP_DATES, isActive: false, endDate: '2027-03-07' };
+    return saveTimetable(appData, input, CONTEXT).timetables[0].excludedDateRanges;
+  }
+
+  it('shortens the days off that have its name and its previous dates', () => {
+    expect(shortenCamp({ ...CAMP_DATES, label: 'Camp' })).toEqual([
+      { startDate: '2027-03-01', endDate: '2027-03-07', label: 'Camp' },
+    ]);
+  });
+
+  it('replaces its days off when a confirmed save extends it', () => {
+    const appData = createData({ term: { excludedDateRanges: [{ ...CAMP_DATES, label: 'Camp' }] }, camp: CAMP_DATES });
+
+    const { timetables } = saveTimetable(appData, { ...CAMP, ...CAMP_DATES, endDate: '2027-03-21' }, CONTEXT, {
+      isConfirmed: true,
+    });
+
+    expect(timetables[0].excludedDateRanges).toEqual([
+      { startDate: '2027-03-01', endDate: '2027-03-21', label: 'Camp' },
+    ]);
+  });
+
+  it('keeps days off that have the same dates and another label', () => {
+    expect(shortenCamp({ ...CAMP_DATES, label: 'School closed' })).toEqual([{ ...CAMP_DATES, label: 'School closed' }]);
+  });
+});
