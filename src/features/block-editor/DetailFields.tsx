@@ -3,40 +3,17 @@ import { useTranslation } from 'react-i18next';
 import type { BlockFormValues } from '@/domain/block-form';
 import { hasReminder } from '@/domain/block-rules';
 import type { LeadMin } from '@/domain/schemas';
-import { suggestPickupPersons } from '@/domain/suggestions';
 import type { Form } from '@/shared/forms/use-form';
 import { useErrorToast } from '@/shared/hooks/use-error-toast';
 import { joinParts } from '@/shared/i18n/join-parts';
 import { RowGroup } from '@/shared/ui/Card';
-import { Chip, ChipGroup } from '@/shared/ui/Chip';
 import { DisclosureRow } from '@/shared/ui/DisclosureRow';
 import { Field } from '@/shared/ui/Field';
-import { TextField, TextFieldRow } from '@/shared/ui/TextField';
-import { useAppData, useReminderStatus, useStores } from '@/store/store-context';
+import { TextFieldRow } from '@/shared/ui/TextField';
+import { useReminderStatus, useStores } from '@/store/store-context';
 import { formatLead, LeadChips } from './LeadChips';
+import { PickupPersonField } from './PickupPersonField';
 import { ReminderWarnings } from './ReminderWarnings';
-
-function PickupPersonChips({
-  selectedName,
-  onSelect,
-}: {
-  selectedName: string | null;
-  onSelect: (name: string | null) => void;
-}): ReactNode {
-  const names = suggestPickupPersons(useAppData((appData) => appData.blocks));
-  return (
-    <ChipGroup>
-      {names.map((name) => (
-        <Chip
-          key={name}
-          label={name}
-          isSelected={name === selectedName}
-          onPress={() => onSelect(name === selectedName ? null : name)}
-        />
-      ))}
-    </ChipGroup>
-  );
-}
 
 export function DetailFields({
   form: { values, fieldErrors, updateValues },
@@ -57,6 +34,12 @@ export function DetailFields({
     const isFirstReminder = !settings.notificationPermissionRequested || !blocks.some(hasReminder);
     if (leadMin !== null && !settings.remindersEnabled && isFirstReminder)
       reminders.enableReminders().catch(showErrorToast);
+  }
+
+  function changePickupPerson(pickupPerson: string | null): void {
+    updateValues({ pickupPerson });
+    // The row may be open only because of the error that this edit clears.
+    setExpandedRow('pickup');
   }
 
   return (
@@ -91,20 +74,7 @@ export function DetailFields({
         isExpanded={expandedRow === 'pickup' || fieldErrors.pickupPerson !== undefined}
         onToggle={() => toggleRow('pickup')}
       >
-        <TextField
-          label={t('editor.pickupPerson')}
-          value={values.pickupPerson ?? ''}
-          error={fieldErrors.pickupPerson}
-          autoCapitalize="words"
-          onChangeText={(pickupPerson) => {
-            updateValues({ pickupPerson });
-            setExpandedRow('pickup');
-          }}
-        />
-        <PickupPersonChips
-          selectedName={values.pickupPerson}
-          onSelect={(pickupPerson) => updateValues({ pickupPerson })}
-        />
+        <PickupPersonField value={values.pickupPerson} error={fieldErrors.pickupPerson} onChange={changePickupPerson} />
         <Field label={t('editor.pickupReminder')}>
           <LeadChips
             leadMin={values.pickupLeadMin}
