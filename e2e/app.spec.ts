@@ -79,6 +79,16 @@ test('a field error below the fold is scrolled into view', async ({ page }) => {
   await expect(page.getByText('Use 60 characters or fewer')).toBeInViewport();
 });
 
+test('the focused field stays in view when the sheet shrinks, as it does for a keyboard', async ({ page }) => {
+  await openApp(page, { fixture: 'family' });
+  await page.getByTestId('today-row-term-2-15:00').tap();
+  await tapControl(page, 'textbox', 'Location');
+
+  await page.setViewportSize({ width: 390, height: 510 });
+
+  await expect(getControl(page, 'textbox', 'Location')).toBeInViewport({ ratio: 1 });
+});
+
 test('a name typed through Hangul composition is stored whole', async ({ page }) => {
   await openApp(page);
   await tapButton(page, 'Add child');

@@ -1,3 +1,4 @@
+import { createAppDataFixture, createSettingsFixture } from '@dev/fixtures/builders';
 import { createFamilyFixture } from '@dev/fixtures/family';
 import { tapButton, tapControl } from '../support/app';
 import { appendTaps, fillField, openTab } from './steps';
@@ -58,6 +59,19 @@ export const SETTINGS_SCENES = {
   'restore-not-backup-dialog': { reach: (page) => pickBackup(page, 'milk, eggs') },
   about: { reach: appendTaps(openSettings, /^About/) },
   licenses: { reach: appendTaps(openSettings, /^About/, 'Open-source licenses', /^Pretendard/) },
+  'render-error': {
+    data: createAppDataFixture({ settings: createSettingsFixture({ lastBackupAt: '2027-01-03T10:00:00Z' }) }),
+    async reach(page) {
+      await page.evaluate(() => {
+        // Settings then fails to format lastBackupAt, and React logs the error that the boundary catches.
+        window.devServices.deviceLocale.timeZone = 'Invalid/Zone';
+        console.error = () => {};
+      });
+      await openSettings(page);
+      await page.getByText('Something went wrong').waitFor();
+      await page.evaluate(() => (window.devServices.deviceLocale.timeZone = 'UTC'));
+    },
+  },
   recovery: { data: { children: 'invalid' } },
   'recovery-newer-version': { data: { schemaVersion: 2 } },
 };
