@@ -38,7 +38,7 @@ export const TIMETABLE_SCENES = {
   'timetables-rename': { reach: appendTaps(openMenu, 'Rename') },
   'timetables-duplicated-toast': { reach: appendTaps(openMenu, 'Duplicate') },
   'timetables-delete-dialog': { reach: appendTaps(openMenu, 'Delete') },
-  'timetables-limit-toast': { fixture: 'large', reach: appendTaps(openMenu, 'Duplicate') },
+  'timetables-limit-error': { fixture: 'large', reach: appendTaps(openMenu, 'Duplicate') },
   'timetable-settings': { data: DATED_FAMILY, reach: openSettings },
   'timetable-settings-errors': {
     async reach(page) {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getById } from '@/domain/collections';
-import { useErrorToast } from '@/shared/hooks/use-error-toast';
-import { useExclusiveTask } from '@/shared/hooks/use-exclusive-task';
+import { useForm } from '@/shared/forms/use-form';
 import type { RootScreenProps } from '@/shared/navigation';
 import { BottomSheet } from '@/shared/ui/BottomSheet';
 import { RowGroup } from '@/shared/ui/Card';
@@ -18,8 +17,7 @@ export function TimetableMenuSheet({ navigation, route }: RootScreenProps<'Timet
   const actions = useActions();
   const { showToast } = useToast();
   const showDialog = useDialog();
-  const showErrorToast = useErrorToast();
-  const runExclusiveTask = useExclusiveTask();
+  const { createSubmitHandler, formError } = useForm(() => ({}));
   const sheet = useBottomSheet();
   const { name } = getById(useInitialAppData().timetables, timetableId);
   const blockCount = useTimetableBlocks(timetableId).length;
@@ -28,13 +26,13 @@ export function TimetableMenuSheet({ navigation, route }: RootScreenProps<'Timet
     sheet.closeSheet(() => navigation.replace(routeName, { timetableId }));
   }
 
-  async function duplicateTimetable(): Promise<void> {
+  const duplicateTimetable = createSubmitHandler(async () => {
     await actions.duplicateTimetable({ sourceId: timetableId, nameSuffix: t('timetables.copySuffix') });
     showToast({ text: t('timetables.duplicated') });
     sheet.closeSheet();
-  }
+  });
 
-  async function deleteTimetable(): Promise<void> {
+  const deleteTimetable = createSubmitHandler(async () => {
     const isConfirmed = await showDialog({
       title: t('timetables.deleteTitle', { name }),
       message: blockCount > 0 ? t('timetables.deleteMessage', { count: blockCount }) : t('common.deleteUnusedMessage'),
@@ -44,10 +42,10 @@ export function TimetableMenuSheet({ navigation, route }: RootScreenProps<'Timet
     if (!isConfirmed) return;
     await actions.deleteTimetable(timetableId);
     sheet.closeSheet();
-  }
+  });
 
   return (
-    <BottomSheet controller={sheet} title={name}>
+    <BottomSheet controller={sheet} title={name} error={formError}>
       <RowGroup>
         <ListRow
           icon="edit"
@@ -55,12 +53,7 @@ export function TimetableMenuSheet({ navigation, route }: RootScreenProps<'Timet
           trailing={null}
           onPress={() => openRoute('RenameTimetable')}
         />
-        <ListRow
-          icon="copy"
-          label={t('timetables.duplicate')}
-          trailing={null}
-          onPress={() => runExclusiveTask(duplicateTimetable).catch(showErrorToast)}
-        />
+        <ListRow icon="copy" label={t('timetables.duplicate')} trailing={null} onPress={duplicateTimetable} />
         <ListRow icon="share" label={t('common.export')} trailing={null} onPress={() => openRoute('Export')} />
         <ListRow
           icon="tune"
@@ -68,13 +61,7 @@ export function TimetableMenuSheet({ navigation, route }: RootScreenProps<'Timet
           trailing={null}
           onPress={() => openRoute('TimetableSettings')}
         />
-        <ListRow
-          icon="delete"
-          label={t('common.delete')}
-          trailing={null}
-          isDestructive
-          onPress={() => runExclusiveTask(deleteTimetable).catch(showErrorToast)}
-        />
+        <ListRow icon="delete" label={t('common.delete')} trailing={null} isDestructive onPress={deleteTimetable} />
       </RowGroup>
     </BottomSheet>
   );

@@ -80,3 +80,12 @@ it('deletes a timetable and its blocks after confirmation', async () => {
 
   expect([readStored(storage, 'timetables'), readStored(storage, 'blocks')]).toEqual([[], []]);
 });
+
+it('shows the error in the menu when duplicating fails', async () => {
+  const { storage } = await renderTimetables();
+  storage.shouldFailWrites = true;
+
+  await chooseMenuItem('Duplicate');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn't save, try again/);
+});
